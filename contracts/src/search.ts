@@ -1,0 +1,50 @@
+import { deburr } from 'es-toolkit/string';
+
+import { TEXT_LIMITS } from './limits';
+import { textField } from './text';
+
+/** Latin, Greek and Cyrillic accents, and the optional vowel marks of Hebrew and Arabic. */
+const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f]/g;
+const UNSPACED = String.raw`\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005\u3041-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7af\u{20000}-\u{3134f}`;
+const WORD = new RegExp(
+  String.raw`([${UNSPACED}]+)|[\p{L}\p{N}](?:(?![${UNSPACED}])[\p{L}\p{N}\p{M}])*|\p{Extended_Pictographic}`,
+  'gu',
+);
+const APOSTROPHES = /['’]/g;
+/** Longer words are matched on their beginning alone. */
+const TERM_LENGTH = 40;
+
+export const searchField = textField('The search', TEXT_LIMITS.search, { oneLine: true });
+
+/** Removes the differences that a search ignores: case, accents and character width. */
+export function foldText(text: string): string {
+  const plain = text.normalize('NFKD').toLowerCase().replace(ACCENTS, '').replace(/ς/g, 'σ');
+  return deburr(plain).normalize('NFC');
+}
+
+/** Words, or overlapping pairs of characters in scripts that are written without spaces. */
+function terms(text: string): string[] {
+  return [...foldText(text).matchAll(WORD)].flatMap(([word, unspaced]) => {
+    const letters = Array.from(word);
+    return unspaced
+      ? letters.map((_, at) => letters.slice(at, at + 2).join(''))
+      : [letters.slice(0, TERM_LENGTH).join('')];
+  });
+}
+
+/** The terms under which a text can be found. O'Brien is found by "brien" and by "obrien". */
+export function indexTerms(text: string): string[] {
+  return [...new Set([...terms(text), ...terms(text.replace(APOSTROPHES, ''))])];
+}
+
+/** The terms of a search. A text matches when each of them begins one of its index terms. */
+export function queryTerms(query: string): string[] {
+  return [...new Set(terms(query.replace(APOSTROPHES, '')))];
+}
+
+/** The device's twin of the database's search. An empty search matches everything. */
+export function searchMatcher(query: string): (indexed: readonly string[]) => boolean {
+  const wanted = queryTerms(query);
+  if (wanted.length === 0) return () => query.trim() === '';
+  return indexed => wanted.every(start => indexed.some(term => term.startsWith(start)));
+}
