@@ -1,0 +1,78 @@
+import type { MemberCard, MemberFace } from '@intro-network/contracts/members';
+import { type SignalSet, visibleSignals } from '@intro-network/contracts/signals';
+import { and, sql } from 'drizzle-orm';
+
+import { statement } from '../platform/database/database';
+import { notFound } from '../platform/refusal';
+import { members } from '../platform/tables/members';
+import type { ReadingAs } from '../platform/work';
+import { connectedPair, type MemberRef, unblockedPair } from '../relations/conditions';
+
+/** The members whom a viewer may see at all: complete, not suspended, and with no block between. */
+export const visibleTo = (viewer: MemberRef) =>
+  sql<boolean>`(${members.listed} and ${unblockedPair(viewer, members.id)})`;
+
+export const faceColumns = {
+  id: members.id,
+  name: members.name,
+  photoVersion: members.photoVersion,
+};
+
+/** What `toCard` needs. Signals leave the server only through it. */
+export const cardColumns = (viewer: MemberRef) => ({
+  ...faceColumns,
+  headline: members.headline,
+  availableUntil: members.availableUntil,
+  signals: members.signals,
+  connected: connectedPair(viewer, members.id),
+});
+
+interface FaceRow {
+  id: string;
+  name: string;
+  photoVersion: string | null;
+}
+
+export interface CardRow extends FaceRow {
+  headline: string;
+  availableUntil: Date | null;
+  signals: SignalSet;
+  connected: boolean;
+}
+
+export function toFace({ id, name, photoVersion }: FaceRow): MemberFace {
+  return { id, name, photoUrl: photoVersion && `/api/members/${id}/photo?v=${photoVersion}` };
+}
+
+export function toCard({ now, viewerId }: ReadingAs, row: CardRow): MemberCard {
+  const { headline, availableUntil, connected } = row;
+  return {
+    ...toFace(row),
+    headline,
+    availableUntil: availableUntil && availableUntil > now ? availableUntil.toISOString() : null,
+    connected,
+    signals: visibleSignals(row.signals, connected || row.id === viewerId),
+  };
+}
+
+const findCards = statement(db => {
+  const viewer = sql.placeholder('viewerId');
+  return db
+    .select(cardColumns(viewer))
+    .from(members)
+    .where(and(sql`${members.id} = any(${sql.placeholder('ids')})`, visibleTo(viewer)))
+    .prepare('find_cards');
+});
+
+/** The cards of these members, in one query. Those hidden from the viewer are left out. */
+export async function loadCards(reading: ReadingAs, ids: string[]) {
+  const rows = await findCards(reading.db).execute({ viewerId: reading.viewerId, ids });
+  return new Map(rows.map(row => [row.id, toCard(reading, row)]));
+}
+
+/** One member's card. An unknown, unlisted or blocked member gets the same 404. */
+export async function requireCard(reading: ReadingAs, id: string): Promise<MemberCard> {
+  const card = (await loadCards(reading, [id])).get(id);
+  if (!card) throw notFound('member');
+  return card;
+}

@@ -1,0 +1,40 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import { SetupError } from '../refusal';
+import { type Database, DRIZZLE_OPTIONS } from './database';
+
+/** Instances that start together take turns: the lock ends with this connection. */
+async function migrateAlone(connectionString: string, migrationsFolder: string) {
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
+  await client.connect().catch((fault: unknown) => {
+    const { message, code } = fault as NodeJS.ErrnoException;
+    throw new SetupError(`Cannot reach the database at DATABASE_URL: ${message || String(code)}`);
+  });
+  try {
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    await migrate(drizzle({ client }), { migrationsFolder });
+  } finally {
+    await client.end();
+  }
+}
+
+export async function openPostgres(
+  connectionString: string,
+  migrationsFolder: string,
+  log: Logger,
+): Promise<Database> {
+  await migrateAlone(connectionString, migrationsFolder);
+
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    statement_timeout: 30_000,
+  });
+  // Without listeners, a dropped connection, idle or in use, would end the process.
+  const noteLoss = (err: Error) => log.warn({ err }, 'database connection lost');
+  pool.on('error', () => undefined).on('connect', client => client.on('error', noteLoss));
+  return { db: drizzle({ client: pool, ...DRIZZLE_OPTIONS }), close: () => pool.end() };
+}

@@ -1,0 +1,84 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  LogController,
+} from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+
+import packageInfo from '../../../../package.json' with { type: 'json' };
+import { Refusal } from '../refusal';
+import { problemFor } from './problems';
+
+const BODY_BYTES = 512 * 1024;
+
+/** A venue's 500 people share one address, so signed-in callers are counted one by one. */
+const PER_MINUTE = { read: 30_000, write: 1200 };
+const ANONYMOUS_PER_MINUTE = { read: 30_000, write: 3000 };
+
+const kindOf = (method: string) => (method === 'GET' || method === 'HEAD' ? 'read' : 'write');
+
+function sendProblem(fault: unknown, _request: unknown, reply: FastifyReply) {
+  const { status, problem } = problemFor(fault, reply.log);
+  void reply.code(status).send(problem);
+}
+
+/** Fastify with what every route shares: limits, headers, the error shape and OpenAPI. */
+export async function createApp(log: FastifyBaseLogger): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: log.level !== 'debug' }),
+    bodyLimit: BODY_BYTES,
+    frameworkErrors: sendProblem,
+  });
+  app.setErrorHandler(sendProblem);
+  app.setValidatorCompiler(validatorCompiler);
+  // Replies are typed by their contracts, and the tests check each one against its schema.
+  app.setSerializerCompiler(() => reply => JSON.stringify(reply));
+
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => {
+      if (text) void parseJson(request, text, done);
+      else done(null);
+    },
+  );
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'"],
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        connectSrc: ["'self'", 'blob:', 'data:'],
+        // A server on the local network has no TLS.
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await app.register(rateLimit, {
+    hook: 'preParsing',
+    timeWindow: '1 minute',
+    keyGenerator: ({ method, bearer, ip }) => `${kindOf(method)}:${bearer?.viewerId ?? ip}`,
+    max: ({ method, bearer }) => (bearer ? PER_MINUTE : ANONYMOUS_PER_MINUTE)[kindOf(method)],
+    errorResponseBuilder: () => new Refusal('too_fast', 'Too many requests. Wait a minute.'),
+  });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Intro Network', version: packageInfo.version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/api/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  return app;
+}

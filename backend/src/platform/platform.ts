@@ -1,0 +1,80 @@
+import { sql } from 'drizzle-orm';
+import type { Logger } from 'pino';
+import { Server } from 'socket.io';
+
+import { identify } from './bearer';
+import { type Clock, HOUR } from './clock';
+import type { Database } from './database/database';
+import type { PremiumCheck } from './http/access';
+import { createApp } from './http/app';
+import { createServe } from './http/serve';
+import { forgetOldKeys } from './idempotency';
+import { createLive, guardNamespace } from './live';
+import type { Settings } from './settings';
+import { createTransactor, type Reading, type Work } from './work';
+
+const SOCKET_PAYLOAD_BYTES = 256 * 1024;
+
+interface Parts {
+  settings: Settings;
+  database: Database;
+  clock: Clock;
+  log: Logger;
+  isPremium: PremiumCheck;
+}
+
+/** What every context is handed when it mounts. */
+export async function createPlatform({ settings, database, clock, log, isPremium }: Parts) {
+  const app = await createApp(log);
+  const io = new Server(app.server, {
+    serveClient: false,
+    maxHttpBufferSize: SOCKET_PAYLOAD_BYTES,
+  });
+  const read = (): Reading => ({ db: database.db, now: clock() });
+
+  const live = createLive(io);
+  guardNamespace(live.namespace, log, token => identify(read(), token));
+  const { on, transact } = createTransactor(database.db, clock, live);
+
+  app.get('/health', { schema: { hide: true } }, async () => {
+    await database.db.execute(sql`select 1`);
+    return { status: 'ok' };
+  });
+
+  const chores: ((work: Work) => PromiseLike<unknown>)[] = [forgetOldKeys];
+  async function doChores() {
+    for (const chore of chores) await transact(async work => chore(work));
+    await database.maintain?.();
+  }
+  const choreTimer = setInterval(() => {
+    doChores().catch((err: unknown) => log.warn({ err }, 'housekeeping failed'));
+  }, HOUR).unref();
+
+  // Dropping the transport, unlike a disconnect, leaves clients trying to reconnect.
+  app.addHook('preClose', done => {
+    io.engine.close();
+    done();
+  });
+  app.addHook('onClose', async () => {
+    clearInterval(choreTimer);
+    await database.close();
+  });
+
+  return {
+    ...createServe({ app, read, transact, isPremium }),
+    app,
+    io,
+    settings,
+    log,
+    read,
+    transact,
+    on,
+    /** Hourly removal of rows that no longer matter. No rule depends on it having run. */
+    addChore: (chore: (typeof chores)[number]) => void chores.push(chore),
+    doChores,
+    /** The address that links to this server begin with. */
+    origin: () => settings.PUBLIC_URL ?? app.listeningOrigin,
+  };
+}
+
+export type Platform = Awaited<ReturnType<typeof createPlatform>>;

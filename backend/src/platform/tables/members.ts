@@ -1,0 +1,49 @@
+import type { OwnSignalSet } from '@intro-network/contracts/signals';
+import { sql } from 'drizzle-orm';
+import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { bytes, collatedText, moment, ownId, searchVector } from './columns';
+
+export const members = pgTable(
+  'members',
+  {
+    id: ownId(),
+    name: collatedText().notNull().default(''),
+    headline: text().notNull().default(''),
+    photoVersion: text(),
+    /** Kept on the row, since every list shows them and they have no history. */
+    signals: jsonb().$type<OwnSignalSet>().notNull().default({}),
+    profileComplete: boolean().notNull().default(false),
+    suspendedAt: moment(),
+    listed: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`profile_complete and suspended_at is null`),
+    availableUntil: moment(),
+    searchForMembers: searchVector().notNull().default(''),
+    searchForConnections: searchVector().notNull().default(''),
+    createdAt: moment().notNull(),
+  },
+  table => [
+    index('members_by_name')
+      .on(table.name, table.id)
+      .where(sql`listed`),
+    index('members_available')
+      .on(table.availableUntil)
+      .where(sql`available_until is not null`),
+    index('members_search').using('gin', table.searchForMembers),
+  ],
+);
+
+/** A member whose deletion takes the row with it. */
+export const owningMember = () =>
+  uuid()
+    .notNull()
+    .references(() => members.id, { onDelete: 'cascade' });
+
+/** A member whose deletion leaves the row in place. */
+export const mentionedMember = () => uuid().references(() => members.id, { onDelete: 'set null' });
+
+export const photos = pgTable('photos', {
+  memberId: owningMember().primaryKey(),
+  image: bytes().notNull(),
+});

@@ -1,0 +1,57 @@
+import { describe, expect, it } from 'vitest';
+
+import { testCommunity } from './support/testCommunity';
+
+const community = await testCommunity();
+const member = await community.join('Ana');
+
+describe('an idempotency key', () => {
+  const save = (key, text) =>
+    member.send('PATCH', '/me/signals', { needNow: { text } }, { 'idempotency-key': key });
+
+  it('makes a repeated write happen once, even after a later one', async () => {
+    await Promise.all([save('first', 'One'), save('first', 'One'), save('first', 'One')]);
+    await save('second', 'Two');
+    expect((await save('first', 'One')).status).toBe(200);
+    expect((await member.get('/me')).signals.needNow).toMatchObject({ text: 'Two', version: 3 });
+  });
+
+  it('is refused for a different request', async () => {
+    await save('third', 'Three');
+    expect((await save('third', 'Four')).status).toBe(409);
+  });
+
+  it('is not spent by a refused write', async () => {
+    expect((await save('fourth', '')).status).toBe(400);
+    expect((await save('fourth', 'Five')).status).toBe(200);
+  });
+});
+
+describe('errors', () => {
+  it('have one shape', async () => {
+    const broken = await fetch(`${community.origin}/api/sessions`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: '{"email":',
+    });
+    expect([broken.status, (await broken.json()).code]).toEqual([400, 'invalid']);
+    expect((await community.nobody.send('GET', '/me')).body.code).toBe('signed_out');
+    expect((await member.send('GET', '/nowhere')).body.code).toBe('not_found');
+    expect((await member.send('PATCH', '/me', { name: 'a'.repeat(600_000) })).status).toBe(413);
+    expect((await member.send('PATCH', '/me', { name: 7 })).body.message).toBe(
+      'Your name must be text.',
+    );
+  });
+});
+
+it('is healthy, and describes every endpoint in its OpenAPI document', async () => {
+  expect((await fetch(`${community.origin}/health`)).status).toBe(200);
+  const { paths } = await community.nobody.get('/openapi.json');
+  const described = Object.values(paths).flatMap(Object.keys);
+  expect(described).toHaveLength(community.endpoints.length);
+});
+
+it('keeps what is current when it tidies up', async () => {
+  await community.platform.doChores();
+  expect((await member.get('/me')).name).toBe('Ana');
+});
