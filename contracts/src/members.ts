@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { instant, recordId } from './common';
 import { endpoint } from './endpoint';
-import { TEXT_LIMITS } from './limits';
+import { PAGE_SIZE, TEXT_LIMITS } from './limits';
 import { ownSignalSet, signalEdits, signalSet } from './signals';
 import { textField } from './text';
 
@@ -66,5 +66,22 @@ export const meApi = {
     access: 'account',
     body: signalEdits,
     reply: ownProfile,
+  }),
+};
+
+export const cardsApi = {
+  current: endpoint({
+    method: 'GET',
+    path: '/member-cards',
+    summary: 'These members as I may see them now, to bring a cache up to date',
+    access: 'member',
+    query: z.object({
+      ids: z
+        .string({ error: 'Give the members’ ids, joined by commas.' })
+        .transform(joined => joined.split(','))
+        .pipe(z.array(recordId).max(PAGE_SIZE.max, `Ask for at most ${PAGE_SIZE.max} members.`))
+        .describe(`At most ${PAGE_SIZE.max} ids, joined by commas.`),
+    }),
+    reply: z.object({ items: z.array(memberCard).describe('Hidden members are left out.') }),
   }),
 };

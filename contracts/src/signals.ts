@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { instant } from './common';
-import { TEXT_LIMITS } from './limits';
+import { SIGNAL_STALE_DAYS, TEXT_LIMITS } from './limits';
 import { textField } from './text';
 
 export const SIGNAL_KINDS = ['workingOn', 'needNow', 'openTo'] as const;
@@ -54,9 +54,16 @@ export const signalEdits = eachKind(kind =>
     audience: audience.optional(),
     version: z.int().min(0).optional().describe('The version edited; 0 for an unwritten signal.'),
     stillTrue: z.boolean().optional().describe('Confirms the signal as it stands.'),
+    smallFix: z.boolean().optional().describe('Overrides the save’s `smallFix` for this signal.'),
   }),
-).extend({ smallFix: z.boolean().optional() });
+).extend({
+  smallFix: z.boolean().optional().describe('A correction: it keeps its age and is not news.'),
+});
 export type SignalEdits = z.infer<typeof signalEdits>;
+export type SignalEdit = NonNullable<SignalEdits[SignalKind]>;
+
+export const emptySignalMessage = (kind: SignalKind) =>
+  `“${SIGNAL_LABELS[kind]}” cannot be empty. Write a few words.`;
 
 /**
  * The one rule for who sees a signal. `close` is true for the author and their connections. It is
@@ -74,29 +81,53 @@ export function visibleSignals(signals: SignalSet, close: boolean): SignalSet {
   return visible;
 }
 
-/** What an edit makes of a signal. It returns the same object when the edit changes nothing. */
-export function editSignal(
-  current: OwnSignal | undefined,
-  edit: NonNullable<SignalEdits[SignalKind]>,
-  { at, smallFix }: { at: string; smallFix?: boolean },
-): OwnSignal {
-  const before = current ?? {
-    text: '',
-    audience: 'members',
-    version: 0,
-    updatedAt: at,
-    confirmedAt: null,
-  };
-  const { text = before.text, audience = before.audience } = edit;
-  const confirmed = edit.stillTrue ? { ...before, confirmedAt: at } : before;
-  if (text === before.text && audience === before.audience) return confirmed;
+/** Whether its author should be asked "Still true?". */
+export function needsConfirming({ updatedAt, confirmedAt }: Signal, now: Date): boolean {
+  const days = (now.getTime() - Date.parse(confirmedAt ?? updatedAt)) / 86_400_000;
+  return days >= SIGNAL_STALE_DAYS;
+}
 
-  const isNews = text !== before.text && !(smallFix && before.text);
-  return {
-    ...confirmed,
-    ...(isNews && { updatedAt: at, confirmedAt: null }),
-    text,
-    audience,
-    version: before.version + 1,
-  };
+/**
+ * What a save makes of a member's signals, and which of them are news. The server stores the
+ * result, and the app shows it while the save is on its way.
+ */
+export function afterEdits(current: OwnSignalSet, edits: SignalEdits, at: string) {
+  const signals = { ...current };
+  const news: SignalKind[] = [];
+
+  for (const kind of SIGNAL_KINDS) {
+    const before = current[kind] ?? unwritten(at);
+    const {
+      text = before.text,
+      audience = before.audience,
+      smallFix = edits.smallFix,
+      stillTrue,
+    } = edits[kind] ?? {};
+
+    let signal = stillTrue && before.text ? { ...before, confirmedAt: at } : before;
+    if (text !== before.text || audience !== before.audience) {
+      signal = { ...signal, text, audience, version: before.version + 1 };
+    }
+    if (text !== before.text && !(smallFix && before.text)) {
+      signal = { ...signal, updatedAt: at, confirmedAt: null };
+      news.push(kind);
+    }
+    if (signal !== before) signals[kind] = signal;
+  }
+  return { signals, news };
+}
+
+function unwritten(at: string): OwnSignal {
+  return { text: '', audience: 'members', version: 0, updatedAt: at, confirmedAt: null };
+}
+
+/** The signals that a save would change, though it was written against an older version of them. */
+export function staleKinds(current: OwnSignalSet, edits: SignalEdits): SignalKind[] {
+  return SIGNAL_KINDS.filter(kind => {
+    const before = current[kind] ?? unwritten('');
+    const { version = before.version, text, audience, stillTrue } = edits[kind] ?? {};
+    const differs =
+      (text ?? before.text) !== before.text || (audience ?? before.audience) !== before.audience;
+    return version !== before.version && (differs || stillTrue);
+  });
 }

@@ -1,6 +1,7 @@
-import { meApi } from '@intro-network/contracts/members';
+import { cardsApi, meApi } from '@intro-network/contracts/members';
 
 import type { Platform } from '../platform/platform';
+import { loadCards } from './cards';
 import { editDetails, editSignals, readOwnProfile } from './ownProfile';
 
 export function mountMembers({ serve }: Platform) {
@@ -13,4 +14,7 @@ export function mountMembers({ serve }: Platform) {
     run: (work, { body }) => editSignals(work, body),
     replay: readOwnProfile,
   });
+  serve(cardsApi.current, async (reading, { query }) => ({
+    items: [...(await loadCards(reading, query.ids)).values()],
+  }));
 }

@@ -1,13 +1,16 @@
+import type { ErrorCode } from '@intro-network/contracts/errors';
 import {
-  editSignal,
+  afterEdits,
+  emptySignalMessage,
   type OwnSignalSet,
   SIGNAL_KINDS,
   SIGNAL_LABELS,
   type SignalEdits,
   type SignalKind,
+  staleKinds,
 } from '@intro-network/contracts/signals';
 
-import { fieldRefusal } from '../platform/refusal';
+import { Refusal } from '../platform/refusal';
 
 export interface Profile {
   name: string;
@@ -18,28 +21,23 @@ export interface Profile {
 export const isComplete = ({ name, headline, signals }: Profile) =>
   Boolean(name && headline && SIGNAL_KINDS.every(kind => signals[kind]?.text));
 
+const staleMessage = (kind: SignalKind) =>
+  `“${SIGNAL_LABELS[kind]}” was changed on another device. Choose which to keep.`;
+
+/** Refuses the whole save if any signal is at fault, and names each one. */
+function refuseAny(code: ErrorCode, kinds: SignalKind[], messageFor: (kind: SignalKind) => string) {
+  const [first] = kinds;
+  if (!first) return;
+  const fields = Object.fromEntries(kinds.map(kind => [`${kind}.text`, messageFor(kind)]));
+  throw new Refusal(code, messageFor(first), { fields });
+}
+
 /** The signals after a save, and which of them are news. */
 export function applySignalEdits(profile: Profile, edits: SignalEdits, now: Date) {
-  const signals = { ...profile.signals };
-  const news: SignalKind[] = [];
-
-  for (const kind of SIGNAL_KINDS) {
-    const edit = edits[kind];
-    if (!edit) continue;
-    const before = signals[kind];
-    const edited = editSignal(before, edit, { at: now.toISOString(), smallFix: edits.smallFix });
-    const label = `“${SIGNAL_LABELS[kind]}”`;
-    const version = before?.version ?? 0;
-
-    const changesSomething = edited.version !== version || edit.stillTrue;
-    if (changesSomething && (edit.version ?? version) !== version) {
-      throw fieldRefusal('stale', `${kind}.text`, `${label} was changed on another device.`);
-    }
-    if (!edited.text && isComplete(profile)) {
-      throw fieldRefusal('invalid', `${kind}.text`, `${label} cannot be empty. Write a few words.`);
-    }
-    if (edited.text !== before?.text && !edits.smallFix) news.push(kind);
-    signals[kind] = edited;
+  if (isComplete(profile)) {
+    const blanked = SIGNAL_KINDS.filter(kind => edits[kind]?.text === '');
+    refuseAny('invalid', blanked, emptySignalMessage);
   }
-  return { signals, news };
+  refuseAny('stale', staleKinds(profile.signals, edits), staleMessage);
+  return afterEdits(profile.signals, edits, now.toISOString());
 }
