@@ -15,6 +15,8 @@ export const entitlements = pgTable(
   {
     memberId: owningMember().primaryKey(),
     source: entitlementSource().notNull(),
+    /** When the latest unbroken run of Premium began. */
+    startedAt: moment().notNull(),
     endsAt: moment().notNull(),
     trialUsed: boolean().notNull().default(false),
   },

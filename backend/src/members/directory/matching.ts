@@ -1,0 +1,29 @@
+import type { MemberSearch } from '@intro-network/contracts/directory';
+import { type SQL, sql } from 'drizzle-orm';
+
+import { members } from '../../platform/tables/members';
+import { searchQuery } from '../searchIndex';
+
+type Search = Pick<MemberSearch, 'q' | 'kind'>;
+
+const wordsOf = ({ q, kind }: Search) => (q ? sql`${searchQuery(q, kind)}::tsquery` : undefined);
+
+/** For rows that are known to be the viewer's connections. An empty search sets no condition. */
+export function matchesAsConnection(search: Search): SQL | undefined {
+  const words = wordsOf(search);
+  return words && sql`${members.searchForConnections} @@ ${words}`;
+}
+
+/**
+ * Matches on what this viewer may see of each member. The few who match as connections are found
+ * first, as an array, so that the OR can still use the search index.
+ */
+export function matchesFor(viewerId: string, search: Search): SQL | undefined {
+  const words = wordsOf(search);
+  if (!words) return undefined;
+  return sql`(${members.searchForMembers} @@ ${words} or ${members.id} = any(array(
+    select near.id from members near
+    where near.id = any(${viewerId}::uuid || array(
+        select link.other_id from connections link where link.member_id = ${viewerId}))
+      and near.search_for_connections @@ ${words})))`;
+}
