@@ -1,0 +1,1 @@
+ALTER TABLE "entitlements" ADD COLUMN "started_at" timestamp (3) with time zone NOT NULL;
