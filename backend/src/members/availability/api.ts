@@ -1,3 +1,12 @@
-import type { Platform } from '../../platform/platform';
+import { availabilityApi } from '@intro-network/contracts/availability';
 
-export const mountAvailability: (platform: Platform) => void = () => undefined;
+import type { Platform } from '../../platform/platform';
+import { readOwnProfile } from '../ownProfile';
+import { setAvailability } from './application';
+
+export function mountAvailability({ serve }: Platform) {
+  serve(availabilityApi.set, {
+    run: (work, { body: { until } }) => setAvailability(work, until ? new Date(until) : null),
+    replay: readOwnProfile,
+  });
+}
