@@ -68,6 +68,8 @@ export async function createPlatform({ settings, database, clock, log, isPremium
     log,
     read,
     transact,
+    /** For a change made by one statement, outside a transaction. Otherwise use `work.announce`. */
+    announce: live.announce.bind(live),
     on,
     /** Hourly removal of rows that no longer matter. No rule depends on it having run. */
     addChore: (chore: (typeof chores)[number]) => void chores.push(chore),
