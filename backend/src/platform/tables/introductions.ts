@@ -1,5 +1,14 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { boolean, check, index, pgEnum, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { moment, ownId } from './columns';
 import { mentionedMember, owningMember } from './members';
@@ -57,7 +66,10 @@ export const intros = pgTable(
     introducerId: owningMember(),
     personAId: owningMember(),
     personBId: owningMember(),
+    /** The asker, who is always person A. */
     requestedById: mentionedMember(),
+    /** Told to nobody else. Null when a parting or a suspension ended the intro. */
+    withdrawnById: uuid(),
     /** From the asker to the introducer alone. */
     askMessage: text().notNull().default(''),
     reason: text().notNull().default(''),
@@ -74,7 +86,11 @@ export const intros = pgTable(
         sql`least(person_a_id, person_b_id)`,
         sql`greatest(person_a_id, person_b_id)`,
       )
-      .where(sql`status in ('requested', 'proposed', 'acceptedByA', 'acceptedByB')`),
+      .where(sql`status in ('proposed', 'acceptedByA', 'acceptedByB')`),
+    // Asks are unique one way only: a clash with the other's ask would tell of it.
+    uniqueIndex('intros_one_ask')
+      .on(table.introducerId, table.personAId, table.personBId)
+      .where(sql`status = 'requested'`),
     index().on(table.introducerId, table.createdAt),
     index().on(table.personAId, table.createdAt),
     index().on(table.personBId, table.createdAt),
