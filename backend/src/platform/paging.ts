@@ -4,6 +4,8 @@ import type * as z from 'zod';
 
 import { fieldRefusal } from './refusal';
 
+export const writeCursor = (key: unknown) => Buffer.from(JSON.stringify(key)).toString('base64url');
+
 /** The sort key that a cursor holds, or undefined for the first page. */
 export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
   if (!cursor) return undefined;
@@ -24,6 +26,6 @@ export function toPage<Row, Item>(
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(itemOf),
-    nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
+    nextCursor: last ? writeCursor(keyOf(last)) : null,
   };
 }
