@@ -10,7 +10,7 @@ export const feedEntries = pgTable(
   {
     seq: bigint({ mode: 'number' }).primaryKey().generatedByDefaultAsIdentity(),
     authorId: owningMember(),
-    kinds: text().$type<SignalKind>().array().notNull(),
+    kinds: text().array().$type<SignalKind[]>().notNull(),
     at: moment().notNull(),
   },
   table => [index().on(table.authorId, table.seq)],

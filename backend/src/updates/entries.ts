@@ -1,0 +1,104 @@
+import type { FeedEntry } from '@intro-network/contracts/feed';
+import { SIGNAL_KINDS, type SignalKind } from '@intro-network/contracts/signals';
+import { and, asc, desc, eq, gt, lt, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
+
+import { cardColumns, toCard, visibleTo } from '../members/cards';
+import { type Db, statement } from '../platform/database/database';
+import { members } from '../platform/tables/members';
+import { connections } from '../platform/tables/relations';
+import { feedEntries } from '../platform/tables/updates';
+import type { ReadingAs } from '../platform/work';
+import { notMutedBy } from './mutes';
+
+/**
+ * Sorts the positions of the viewer's connections from the index alone, then reads rows only until
+ * the page is full. The cost follows the number of connections, and not the page's depth, the age of
+ * the entries or the size of the community.
+ */
+function entriesQuery(db: Db, direction: typeof asc) {
+  const viewer = sql.placeholder('viewerId');
+  const authors = db
+    .select({ id: connections.otherId })
+    .from(connections)
+    .where(and(eq(connections.memberId, viewer), notMutedBy(viewer, connections.otherId)));
+
+  // Adding 0 keeps the planner from walking the whole community's entries in order, which is slow
+  // for a member whose connections are dormant.
+  const position = sql<number>`${feedEntries.seq} + 0`.as('position');
+  const candidates = db
+    .select({ position })
+    .from(feedEntries)
+    .where(
+      and(
+        sql`${feedEntries.authorId} = any(array${authors})`,
+        gt(feedEntries.seq, sql.placeholder('above')),
+        lt(feedEntries.seq, sql.placeholder('below')),
+      ),
+    )
+    .orderBy(direction(position))
+    .as('candidates');
+
+  const { connected, ...card } = cardColumns(viewer);
+  const { seq, kinds, at } = feedEntries;
+  const entry = db
+    .select({ seq, kinds, at, ...card, connected: connected.as('connected') })
+    .from(feedEntries)
+    .innerJoin(members, eq(members.id, feedEntries.authorId))
+    .where(
+      and(
+        eq(seq, candidates.position),
+        sql`${kinds} && ${sql.placeholder('kinds')}`,
+        visibleTo(viewer),
+      ),
+    )
+    .limit(1)
+    .as('entry');
+
+  return db
+    .select()
+    .from(candidates)
+    .crossJoinLateral(entry)
+    .orderBy(direction(candidates.position))
+    .limit(sql.placeholder('limit'));
+}
+
+const FIND = {
+  older: statement(db => entriesQuery(db, desc).prepare('feed_older')),
+  newer: statement(db => entriesQuery(db, asc).prepare('feed_newer')),
+};
+
+export interface Stretch {
+  /** Which way to read from `start`, which is itself left out. */
+  towards: keyof typeof FIND;
+  start: number;
+  kind?: SignalKind;
+  limit: number;
+}
+
+/** A position above every entry. */
+export const TOP = Number.MAX_SAFE_INTEGER;
+
+/** Entries of the viewer's feed, in one query, with those nearest to `start` first. */
+export async function findEntries(
+  reading: ReadingAs,
+  { towards, start, kind, limit }: Stretch,
+): Promise<FeedEntry[]> {
+  const rows = await FIND[towards](reading.db).execute({
+    viewerId: reading.viewerId,
+    above: towards === 'newer' ? start : 0,
+    below: towards === 'older' ? start : TOP,
+    kinds: kind ? [kind] : SIGNAL_KINDS,
+    limit,
+  });
+  return rows.map(({ entry: row }) => {
+    const { signals, ...author } = toCard(reading, row);
+    return {
+      id: String(row.seq),
+      position: row.seq,
+      at: row.at.toISOString(),
+      author,
+      signals: pick(signals, kind ? [kind] : row.kinds),
+    };
+  });
+}

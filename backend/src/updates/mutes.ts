@@ -1,0 +1,65 @@
+import { type Page, type PageQuery, recordId } from '@intro-network/contracts/common';
+import type { MutedMember } from '@intro-network/contracts/feed';
+import { storableString } from '@intro-network/contracts/text';
+import { and, eq, sql } from 'drizzle-orm';
+import * as z from 'zod';
+
+import { faceColumns, requireCard, toFace, visibleTo } from '../members/cards';
+import { readCursor, toPage } from '../platform/paging';
+import { Refusal } from '../platform/refusal';
+import { members } from '../platform/tables/members';
+import { mutes } from '../platform/tables/updates';
+import type { ReadingAs, WorkAs } from '../platform/work';
+import { lockMembers } from '../relations/application';
+import type { MemberRef } from '../relations/conditions';
+
+export const notMutedBy = (reader: MemberRef, author: MemberRef) => sql<boolean>`not exists (
+  select from ${mutes} where ${mutes.memberId} = ${reader} and ${mutes.mutedId} = ${author})`;
+
+/** Only the caller's own devices hear of a mute. */
+export async function mute(work: WorkAs, mutedId: string) {
+  const { db, now, viewerId } = work;
+  if (mutedId === viewerId) throw new Refusal('invalid', 'You cannot mute yourself.');
+  await lockMembers(work, [viewerId, mutedId]);
+  await requireCard(work, mutedId);
+  await db
+    .insert(mutes)
+    .values({ memberId: viewerId, mutedId, createdAt: now })
+    .onConflictDoNothing();
+  work.announce([viewerId], { topic: 'feed', id: mutedId });
+  return {};
+}
+
+export async function unmute({ db, viewerId, announce }: WorkAs, mutedId: string) {
+  await db.delete(mutes).where(and(eq(mutes.memberId, viewerId), eq(mutes.mutedId, mutedId)));
+  announce([viewerId], { topic: 'feed', id: mutedId });
+  return {};
+}
+
+const nameAndId = z.tuple([storableString('The name'), recordId]);
+
+export async function listMuted(
+  { db, viewerId }: ReadingAs,
+  { cursor, limit }: PageQuery,
+): Promise<Page<MutedMember>> {
+  const last = readCursor(cursor, nameAndId);
+  const rows = await db
+    .select({ ...faceColumns, headline: members.headline })
+    .from(mutes)
+    .innerJoin(members, eq(members.id, mutes.mutedId))
+    .where(
+      and(
+        eq(mutes.memberId, viewerId),
+        visibleTo(viewerId),
+        last && sql`(${members.name}, ${members.id}) > (${last[0]}, ${last[1]})`,
+      ),
+    )
+    .orderBy(members.name, members.id)
+    .limit(limit + 1);
+  return toPage(
+    rows,
+    limit,
+    ({ name, id }) => [name, id],
+    row => ({ ...toFace(row), headline: row.headline }),
+  );
+}
