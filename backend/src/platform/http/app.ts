@@ -12,6 +12,7 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 
 import packageInfo from '../../../../package.json' with { type: 'json' };
 import { Refusal } from '../refusal';
+import { dropLingeringOnClose } from './lingering';
 import { problemFor } from './problems';
 
 const BODY_BYTES = 512 * 1024;
@@ -35,6 +36,7 @@ export async function createApp(log: FastifyBaseLogger): Promise<FastifyInstance
     bodyLimit: BODY_BYTES,
     frameworkErrors: sendProblem,
   });
+  dropLingeringOnClose(app);
   app.setErrorHandler(sendProblem);
   app.setValidatorCompiler(validatorCompiler);
   // Replies are typed by their contracts, and the tests check each one against its schema.
