@@ -1,3 +1,4 @@
+import { and, eq, gt } from 'drizzle-orm';
 import { index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { moment, ownId } from './columns';
@@ -21,3 +22,7 @@ export const invites = pgTable(
   },
   table => [index().on(table.inviterId, table.createdAt), index().on(table.joinedById)],
 );
+
+/** An open invite past `expiresAt` has expired, whatever is stored. */
+export const inviteOpenAt = (now: Date) =>
+  and(eq(invites.status, 'open'), gt(invites.expiresAt, now));
