@@ -39,7 +39,7 @@ function contentsOf({ viewerId, now }: ReadingAs, section: IntroSection) {
     eq(intros.personAId, viewerId),
     eq(intros.personBId, viewerId),
   ];
-  const recent = (expiresAt: SQLWrapper) => gt(expiresAt, after(now, -LINGER).toISOString());
+  const recent = (expiresAt: SQLWrapper) => gt(expiresAt, after(now, -LINGER));
   const incoming = and(eq(connectRequests.toId, viewerId), requestPendingAt(now));
   const askedOfMe = and(introducing, introOpenAt(now, ['requested']));
 
