@@ -1,8 +1,9 @@
 import { accountsApi } from '@intro-network/contracts/accounts';
 
 import type { Platform } from '../platform/platform';
-import { checkPassword, forgetOldAttempts, hashPassword } from './passwords';
+import { checkPassword, hashPassword } from './passwords';
 import { forgetEndedSessions, signIn, signOut, signUp } from './sessions';
+import { forgetOldAttempts } from './throttle';
 
 export function mountAccounts({ serve, addChore }: Platform) {
   serve(accountsApi.signUp, {

@@ -1,5 +1,5 @@
 import type { Admission } from '@intro-network/contracts/accounts';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, lte, ne } from 'drizzle-orm';
 
 import { createMember, readOwnProfile } from '../members/ownProfile';
 import { after, DAY } from '../platform/clock';
@@ -7,6 +7,7 @@ import { fieldRefusal } from '../platform/refusal';
 import { accounts, sessions } from '../platform/tables/accounts';
 import { digestOf, randomToken } from '../platform/tokens';
 import type { Work } from '../platform/work';
+import { type Account, holdCheckedAccount } from './passwords';
 
 const SESSION_LIFE = 180 * DAY;
 
@@ -40,35 +41,27 @@ export async function signUp(
   return admit(work, memberId, inviteCode);
 }
 
-/** `checked` is the account whose password matched. A password changed since then fails here. */
-export async function signIn(
-  work: Work,
-  checked: typeof accounts.$inferSelect | undefined,
-  inviteCode?: string,
-) {
-  const [account] = checked
-    ? await work.db
-        .select({ memberId: accounts.memberId })
-        .from(accounts)
-        .where(
-          and(
-            eq(accounts.memberId, checked.memberId),
-            eq(accounts.passwordHash, checked.passwordHash),
-          ),
-        )
-        .for('share')
-    : [];
-  if (!account) {
-    const message = 'That e-mail address and password do not match. Check both and try again.';
-    throw fieldRefusal('wrong_password', 'password', message);
-  }
-  return admit(work, account.memberId, inviteCode);
+/** `checked` is the account whose password matched, if one did. */
+export async function signIn(work: Work, checked: Account | undefined, inviteCode?: string) {
+  const mismatch = 'That e-mail address and password do not match. Check both and try again.';
+  const { memberId } = await holdCheckedAccount(work, checked, 'password', mismatch);
+  return admit(work, memberId, inviteCode);
 }
 
 export async function signOut({ db, sessionId, endSockets }: Work & { sessionId: string }) {
   await db.delete(sessions).where(eq(sessions.id, sessionId));
   endSockets({ sessionId });
   return {};
+}
+
+/** Ends a member's tokens and their sockets, but for the sign-in `keptId`. */
+export async function endSessions({ db, endSockets }: Work, memberId: string, keptId?: string) {
+  const ended = await db
+    .delete(sessions)
+    .where(and(eq(sessions.memberId, memberId), keptId ? ne(sessions.id, keptId) : undefined))
+    .returning({ sessionId: sessions.id });
+  if (keptId) ended.forEach(session => endSockets(session));
+  else endSockets({ memberId });
 }
 
 export const forgetEndedSessions = ({ db, now }: Work) =>
