@@ -3,13 +3,15 @@ import closeWithGrace from 'close-with-grace';
 import { Command } from 'commander';
 
 import packageInfo from '../../package.json' with { type: 'json' };
+import { operatorResetLink } from './accounts/resetLinkCommand';
+import { issueClaimLink } from './curation/claim';
 import { createServer } from './main';
 import { SetupError } from './platform/refusal';
 import { readSettings } from './platform/settings';
 
 async function serve({ demo }: { demo?: boolean }) {
   const settings = readSettings(process.env);
-  const { app, log } = await createServer(settings, { inMemory: demo });
+  const { app, log, transact, origin } = await createServer(settings, { inMemory: demo });
   closeWithGrace({ delay: 10_000, logger: log }, async ({ err }) => {
     if (err) log.fatal({ err }, 'stopping');
     await app.close();
@@ -24,7 +26,13 @@ async function serve({ demo }: { demo?: boolean }) {
         : `Cannot listen on ${host}, port ${port}. Check HOST and PORT. ${(fault as Error).message}`,
     );
   });
+  const claimLink = await transact(work => issueClaimLink(work, origin()));
+  if (claimLink) console.log(`There is no curator yet. To become the first, open ${claimLink}`);
   console.log(`Intro Network is running at ${app.listeningOrigin}`);
+}
+
+async function resetLink(email: string) {
+  console.log(await operatorResetLink(email, () => createServer(readSettings(process.env))));
 }
 
 const program = new Command('intro-network')
@@ -32,6 +40,11 @@ const program = new Command('intro-network')
   .version(packageInfo.version)
   .option('--demo', 'run in memory with a fictional sample community')
   .action(serve);
+program
+  .command('reset-link')
+  .description('print a single-use link with which a member chooses a new password')
+  .argument('<email>', 'the member’s e-mail address')
+  .action(resetLink);
 
 try {
   await program.parseAsync();

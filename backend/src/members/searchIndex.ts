@@ -1,10 +1,5 @@
 import { indexTerms, queryTerms } from '@intro-network/contracts/search';
-import {
-  SIGNAL_KINDS,
-  type SignalKind,
-  type SignalSet,
-  visibleSignals,
-} from '@intro-network/contracts/signals';
+import { SIGNAL_KINDS, type SignalSet, visibleSignals } from '@intro-network/contracts/signals';
 
 /** A tsvector's four weights mark where a word stands. Nothing is ranked by them. */
 const PLACE = { details: 'A', workingOn: 'B', needNow: 'C', openTo: 'D' } as const;
@@ -33,8 +28,8 @@ export const searchColumns = (member: Searchable) => ({
 });
 
 /** The tsquery for a search, to be cast with `::tsquery`. An empty one matches nobody. */
-export function searchQuery(query: string, kind?: SignalKind): string {
+export function searchQuery(query: string, place?: keyof typeof PLACE): string {
   return queryTerms(query)
-    .map(term => `'${term}':*${kind ? PLACE[kind] : ''}`)
+    .map(term => `'${term}':*${place ? PLACE[place] : ''}`)
     .join(' & ');
 }

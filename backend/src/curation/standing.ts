@@ -1,0 +1,75 @@
+import { type Page, recordId } from '@intro-network/contracts/common';
+import type { MemberStanding, StandingQuery } from '@intro-network/contracts/curation';
+import { storableString } from '@intro-network/contracts/text';
+import { and, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
+import * as z from 'zod';
+
+import { entitledAt } from '../entitlements/application';
+import { searchQuery } from '../members/searchIndex';
+import { readCursor, toPage } from '../platform/paging';
+import { notFound } from '../platform/refusal';
+import { curators } from '../platform/tables/curation';
+import { members } from '../platform/tables/members';
+import { entitlements } from '../platform/tables/premium';
+import type { Reading, Work } from '../platform/work';
+
+const position = z.tuple([storableString('The name'), recordId]);
+
+const FILTERS = {
+  curators: isNotNull(curators.memberId),
+  suspended: isNotNull(members.suspendedAt),
+  premium: isNotNull(entitlements.memberId),
+};
+
+/** Unlisted and blocked members too. An account with no name yet shows only if it is a curator's. */
+export async function findMembers(
+  { db, now }: Reading,
+  { q, only, cursor, limit }: StandingQuery,
+): Promise<Page<MemberStanding>> {
+  const last = readCursor(cursor, position);
+  const rows = await db
+    .select({
+      id: members.id,
+      name: members.name,
+      headline: members.headline,
+      profileComplete: members.profileComplete,
+      suspended: FILTERS.suspended.mapWith(Boolean),
+      isCurator: FILTERS.curators.mapWith(Boolean),
+      joinedAt: members.createdAt,
+      premiumUntil: entitlements.endsAt,
+    })
+    .from(members)
+    .leftJoin(curators, eq(curators.memberId, members.id))
+    .leftJoin(entitlements, and(eq(entitlements.memberId, members.id), entitledAt(now)))
+    .where(
+      and(
+        only ? FILTERS[only] : or(ne(members.name, ''), FILTERS.curators),
+        q ? sql`${members.searchForMembers} @@ ${searchQuery(q, 'details')}::tsquery` : undefined,
+        last && sql`(${members.name}, ${members.id}) > (${last[0]}, ${last[1]})`,
+      ),
+    )
+    .orderBy(members.name, members.id)
+    .limit(limit + 1);
+
+  return toPage(
+    rows,
+    limit,
+    ({ name, id }) => [name, id],
+    row => ({
+      ...row,
+      joinedAt: row.joinedAt.toISOString(),
+      premiumUntil: row.premiumUntil?.toISOString() ?? null,
+    }),
+  );
+}
+
+/** Locks the member whom a curator is acting on. */
+export async function holdMember({ db }: Work, memberId: string) {
+  const [member] = await db
+    .select({ suspendedAt: members.suspendedAt })
+    .from(members)
+    .where(eq(members.id, memberId))
+    .for('no key update');
+  if (!member) throw notFound('member');
+  return { suspended: member.suspendedAt !== null };
+}
