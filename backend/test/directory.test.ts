@@ -142,7 +142,7 @@ describe('search', async () => {
   it('matches a Connections-only signal for its author and connections alone', async () => {
     const q = 'brid acquisition';
     expect(await search(brid, { q })).toEqual([brid.name]);
-    expect(await search(friend, { q, kind: 'openTo' })).toEqual([brid.name]);
+    expect(await search(friend, { q: 'acquisition', kind: 'openTo' })).toEqual([brid.name]);
     expect(await search(reader, { q })).toEqual([]);
 
     await community.disconnect(friend, brid);

@@ -8,6 +8,7 @@ const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address such as ${example}` });
 
 const portRule = { error: 'must be a whole number from 0 to 65535' };
+const secondsRule = { error: 'must be a whole number of seconds from 1 to 60' };
 
 const environment = z.object({
   PORT: z.coerce.number(portRule).int(portRule).min(0, portRule).max(65535, portRule).default(3000),
@@ -28,6 +29,12 @@ const environment = z.object({
     .optional(),
   AI_BASE_URL: address(/^https?$/, 'http://localhost:11434/v1').optional(),
   AI_MODEL: z.string().optional(),
+  AI_TIMEOUT_SECONDS: z.coerce
+    .number(secondsRule)
+    .int(secondsRule)
+    .min(1, secondsRule)
+    .max(60, secondsRule)
+    .default(20),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
