@@ -9,6 +9,18 @@ import { textField } from './text';
 
 const HOSTS_PER_EVENT = 50;
 
+/** The words for each logged action on an event, to follow the curator's name. */
+export const EVENT_ACTIONS = {
+  'event.created': 'created an event',
+  'event.edited': 'edited an event',
+  'event.approved': 'approved an event',
+  'event.rejected': 'rejected an event',
+  'event.cancelled': 'cancelled an event',
+  'event.reopened': 'put an event back for review',
+  'event.hostingChanged': 'changed an event’s door or hosts',
+} as const;
+export type EventAction = keyof typeof EVENT_ACTIONS;
+
 const named = z.object({ id: recordId, name: z.string() });
 
 /** An event as curators see it. */
