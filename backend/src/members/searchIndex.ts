@@ -33,3 +33,9 @@ export function searchQuery(query: string, place?: keyof typeof PLACE): string {
     .map(term => `'${term}':*${place ? PLACE[place] : ''}`)
     .join(' & ');
 }
+
+/** The tsquery for any of these whole index terms, in any signal. */
+export function anySignalTerm(terms: string[]): string {
+  const places = SIGNAL_KINDS.map(kind => PLACE[kind]).join('');
+  return terms.map(term => `'${term}':${places}`).join(' | ');
+}
