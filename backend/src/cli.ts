@@ -5,13 +5,17 @@ import { Command } from 'commander';
 import packageInfo from '../../package.json' with { type: 'json' };
 import { operatorResetLink } from './accounts/resetLinkCommand';
 import { issueClaimLink } from './curation/claim';
+import { createDemo, DEMO_SIGN_INS } from './demo/community';
 import { createServer } from './main';
 import { SetupError } from './platform/refusal';
 import { readSettings } from './platform/settings';
 
-async function serve({ demo }: { demo?: boolean }) {
+async function serve(options: { demo?: boolean }) {
   const settings = readSettings(process.env);
-  const { app, log, transact, origin } = await createServer(settings, { inMemory: demo });
+  const demo = options.demo ? createDemo() : undefined;
+  const platform = await createServer(settings, demo && { inMemory: true, clock: demo.clock });
+  await demo?.populate(platform);
+  const { app, log, transact, origin } = platform;
   closeWithGrace({ delay: 10_000, logger: log }, async ({ err }) => {
     if (err) log.fatal({ err }, 'stopping');
     await app.close();
@@ -28,6 +32,7 @@ async function serve({ demo }: { demo?: boolean }) {
   });
   const claimLink = await transact(work => issueClaimLink(work, origin()));
   if (claimLink) console.log(`There is no curator yet. To become the first, open ${claimLink}`);
+  if (demo) console.log(DEMO_SIGN_INS);
   console.log(`Intro Network is running at ${app.listeningOrigin}`);
 }
 
