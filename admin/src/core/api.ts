@@ -9,19 +9,11 @@ import { omitBy } from 'es-toolkit';
 
 import { token } from './session';
 
-export class ApiError extends Error {
-  constructor(readonly problem: Problem) {
-    super(problem.message);
-  }
-}
-
 function unreachable(): never {
-  throw new ApiError({
-    code: 'unavailable',
-    message: 'The server could not be reached. Check your connection and try again.',
-  });
+  throw new Error('The server could not be reached. Check your connection and try again.');
 }
 
+/** Calls an endpoint. What it throws has a message that is fit to show. */
 export async function call<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
@@ -38,5 +30,5 @@ export async function call<E extends Endpoint>(
   if (response.ok) return reply as ReplyOf<E>;
   const problem = reply as Problem;
   if (problem.code === 'signed_out') token.set('');
-  throw new ApiError(problem);
+  throw new Error(problem.message);
 }

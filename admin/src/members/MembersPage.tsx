@@ -44,8 +44,8 @@ export function MembersPage() {
             </p>
             <div className="row">
               <Premium member={member} />
-              <CuratorRole member={member} />
-              <Suspension member={member} />
+              {!member.suspended && <CuratorRole member={member} />}
+              {!member.isCurator && <Suspension member={member} />}
             </div>
           </>
         )}
