@@ -1,0 +1,38 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { loadCache, queryClient } from '@core/api/cache';
+import { KeyboardRoot } from '@core/device/keyboard';
+import { loadStores } from '@core/storage/keptStore';
+import { Overlays } from '@shared/kit/Overlays';
+import { ThemeRoot } from '@shared/kit/ThemeRoot';
+
+import { Shell } from './navigation/Shell';
+
+export function App() {
+  const [restored, setRestored] = useState(false);
+  useEffect(() => {
+    void Promise.all([loadStores(), loadCache()]).then(() => setRestored(true));
+  }, []);
+  if (!restored) return null;
+
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <SafeAreaProvider>
+        <KeyboardRoot>
+          <QueryClientProvider client={queryClient}>
+            <ThemeRoot>
+              <Shell />
+              <Overlays />
+            </ThemeRoot>
+          </QueryClientProvider>
+        </KeyboardRoot>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

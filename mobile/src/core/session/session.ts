@@ -1,0 +1,19 @@
+import { deviceStore } from '../storage/keptStore';
+import { tokenVault } from '../storage/tokenVault';
+
+interface Session {
+  token: string | null;
+  /** Whose cache and queue are on this device. It outlasts an expired token. */
+  memberId: string | null;
+}
+
+export const useSession = deviceStore<Session>(
+  'session',
+  { token: null, memberId: null },
+  tokenVault,
+);
+
+/** The server no longer accepts this token. Unsent writes wait for the same member's return. */
+export function expireToken(token: string | null) {
+  if (token && token === useSession.getState().token) useSession.setState({ token: null });
+}

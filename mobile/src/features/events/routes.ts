@@ -1,0 +1,5 @@
+import type { RouteTable } from '@core/routes';
+
+export const eventsRoutes = {
+  Events: { path: 'events', title: 'Events' },
+} satisfies RouteTable;

@@ -1,0 +1,18 @@
+import type { SignalKind } from '@intro-network/contracts/signals';
+
+import type { RouteTable } from '@core/routes';
+
+declare module '@core/routes' {
+  interface AppRoutes {
+    RequestComposer: { memberId: string };
+    AskIntro: { personId: string; introducerId?: string };
+    MakeIntro: { personId?: string; signal?: SignalKind } | undefined;
+  }
+}
+
+export const introsRoutes = {
+  Intros: { path: 'intros', title: 'Intros' },
+  RequestComposer: { path: 'members/:memberId/connect', title: 'Ask to connect' },
+  AskIntro: { path: 'members/:personId/ask', title: 'Ask for an intro' },
+  MakeIntro: { path: 'intros/new', title: 'Make an intro' },
+} satisfies RouteTable;

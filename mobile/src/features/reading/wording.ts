@@ -1,0 +1,17 @@
+export const WORDS = {
+  title: 'Reading',
+  lead: 'Make text comfortable for you. Changes apply at once, on this device.',
+  sample: 'Sample',
+  sampleText: 'A firmware engineer who has shipped LoRa, for 10 hours a week.',
+  size: 'Text size',
+  sizeHint: 'This adds to your device’s own text size.',
+  typeface: 'Typeface',
+  typefaces: { inter: 'Inter', atkinson: 'Atkinson Hyperlegible Next', system: 'System' },
+  spacing: 'Spacing',
+  spacings: { normal: 'Normal', relaxed: 'Relaxed', wide: 'Wide' },
+  scheme: 'Theme',
+  schemes: { system: 'System', light: 'Light', dark: 'Dark' },
+  bolder: 'Bolder text',
+  highContrast: 'High contrast',
+  reset: 'Reset to the usual',
+};

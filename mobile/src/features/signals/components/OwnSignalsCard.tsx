@@ -1,0 +1,3 @@
+import type { FC, PropsWithChildren } from 'react';
+
+export const OwnSignalsCard: FC<PropsWithChildren> = () => null;

@@ -1,0 +1,20 @@
+import { themedStyles } from '@theme/look';
+import { MIN_SIZE, RADIUS, SPACE } from '@theme/tokens';
+
+export const useStyles = themedStyles(({ colours }) => ({
+  button: {
+    alignItems: 'center',
+    borderRadius: RADIUS.button,
+    flexDirection: 'row',
+    gap: 6,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
+  full: { minHeight: MIN_SIZE.button, paddingHorizontal: SPACE.lg },
+  grow: { flexGrow: 1 },
+  primary: { backgroundColor: colours.action },
+  secondary: { borderColor: colours.action, borderWidth: 1.5 },
+  plain: { paddingHorizontal: SPACE.sm },
+  danger: { borderColor: colours.error, borderWidth: 1.5 },
+  disabled: { backgroundColor: colours.sunken, borderColor: colours.divider },
+}));

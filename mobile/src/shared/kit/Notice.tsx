@@ -1,0 +1,60 @@
+import type { TintedTone } from '@intro-network/contracts/palette';
+import { type PropsWithChildren, useEffect } from 'react';
+
+import { speak } from '@core/device/speak';
+
+import { Icon, type IconName } from './Icon';
+import { Card, Row } from './Layout';
+import { Words } from './Words';
+
+const ICONS: Partial<Record<TintedTone, IconName>> = {
+  error: 'alert-circle',
+  success: 'checkmark-circle',
+  premium: 'sparkles',
+};
+
+interface Props {
+  message: string;
+  tone?: TintedTone;
+  icon?: IconName;
+}
+
+/** A message that stays in place. Its children are its buttons. An error is read out at once. */
+export function Notice({ message, tone = 'workingOn', icon, children }: PropsWithChildren<Props>) {
+  const isError = tone === 'error';
+  useEffect(() => {
+    if (isError) speak(message);
+  }, [isError, message]);
+
+  return (
+    <Card tone={tone} gap="sm">
+      <Row overflow="stack" role={isError ? 'alert' : undefined}>
+        <Icon name={icon ?? ICONS[tone] ?? 'information-circle'} tone={tone} />
+        <Words variant="label" tone={tone}>
+          {message}
+        </Words>
+      </Row>
+      {children && <Row>{children}</Row>}
+    </Card>
+  );
+}
+
+/** A small labelled mark, such as "Available now" or "Pending". */
+export function Mark({
+  label,
+  icon,
+  tone,
+}: {
+  label: string;
+  icon: IconName;
+  tone: TintedTone | 'quiet';
+}) {
+  return (
+    <Row gap="xs" overflow="stack">
+      <Icon name={icon} tone={tone} size={16} />
+      <Words variant="label" tone={tone} strong>
+        {label}
+      </Words>
+    </Row>
+  );
+}

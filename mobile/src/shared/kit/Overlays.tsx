@@ -1,0 +1,89 @@
+import { useEffect, useId } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { create } from 'zustand';
+
+import { SPACE } from '@theme/tokens';
+
+import { COMMON } from '../wording';
+import { Button } from './Button';
+import { useQuestion } from './confirm';
+import { Card } from './Layout';
+import { Notice } from './Notice';
+import { useStyles } from './Overlays.styles';
+import { Words } from './Words';
+
+function Dialog() {
+  const styles = useStyles();
+  const question = useQuestion(({ open }) => open);
+  if (!question) return null;
+  const cancel = () => question.answer(false);
+
+  return (
+    <Modal transparent statusBarTranslucent onRequestClose={cancel} aria-label={question.title}>
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+        <Card gap="lg" style={styles.dialog}>
+          <Words variant="heading">{question.title}</Words>
+          {question.message && <Words>{question.message}</Words>}
+          <Button
+            kind={question.danger ? 'danger' : 'primary'}
+            label={question.action}
+            onPress={() => question.answer(true)}
+          />
+          <Button kind="plain" label={COMMON.cancel} onPress={cancel} />
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+function ToastBody({ message, refusal }: { message?: string; refusal?: boolean }) {
+  const styles = useStyles();
+  return (
+    <View role="status" style={[styles.toast, !refusal && styles.passing]}>
+      {message && (
+        <ScrollView>
+          <Notice tone={refusal ? 'error' : 'success'} message={message}>
+            {refusal && (
+              <Button
+                kind="secondary"
+                compact
+                label={COMMON.dismiss}
+                onPress={() => Toast.hide()}
+              />
+            )}
+          </Notice>
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const TOASTS: ToastConfig = {
+  done: ({ text1, isVisible }) => <ToastBody message={isVisible ? text1 : undefined} />,
+  refusal: ({ text1, isVisible }) => <ToastBody message={isVisible ? text1 : undefined} refusal />,
+};
+
+const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/**
+ * Where dialogs and toasts appear. A sheet has its own, since a phone shows nothing from beneath
+ * a modal; the one mounted last is used.
+ */
+export function Overlays() {
+  const id = useId();
+  const { top } = useSafeAreaInsets();
+  const inFront = useHosts(({ ids }) => ids.at(-1) === id);
+  useEffect(() => {
+    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter(other => other !== id) }));
+  }, [id]);
+
+  return (
+    <>
+      {inFront && <Dialog />}
+      <Toast config={TOASTS} type="done" topOffset={top + SPACE.sm} swipeable={false} />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Tone } from '@intro-network/contracts/palette';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { useLook } from '@theme/look';
+
+import { COMMON } from '../wording';
+import { Icon, type IconName } from './Icon';
+import { Row, Stack } from './Layout';
+import { useStyles } from './Rows.styles';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+interface RowWords {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+function RowBody({ label, detail, icon, tone, children }: PropsWithChildren<RowWords>) {
+  const styles = useStyles();
+  const { stacked } = useLook();
+  return (
+    <Row overflow="stack" gap="md">
+      {icon && !stacked && (
+        <View style={styles.tile}>
+          <Icon name={icon} tone={tone ?? 'action'} />
+        </View>
+      )}
+      <Stack gap="none" grow>
+        <Words tone={tone}>{label}</Words>
+        {detail && (
+          <Words variant="label" tone="quiet">
+            {detail}
+          </Words>
+        )}
+      </Stack>
+      {children}
+    </Row>
+  );
+}
+
+/** A row that leads somewhere. Put one or more in a `RowGroup`. */
+export function LinkRow({ onPress, ...words }: RowWords & { onPress: () => void }) {
+  const { stacked } = useLook();
+  return (
+    <Tappable onPress={onPress} style={useStyles().row}>
+      <RowBody {...words}>{!stacked && <Icon name="chevron-forward" />}</RowBody>
+    </Tappable>
+  );
+}
+
+/** A row that is a switch. The whole row is the target, and its state is written as well as drawn. */
+export function SwitchRow({
+  on,
+  onChange,
+  ...words
+}: RowWords & { on: boolean; onChange: (on: boolean) => void }) {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role="switch"
+      aria-checked={on}
+      aria-label={words.label}
+      accessibilityHint={words.detail}
+      onPress={() => onChange(!on)}
+      style={styles.row}>
+      <RowBody {...words}>
+        <View style={styles.state} aria-hidden>
+          <Words variant="label" tone="quiet">
+            {on ? COMMON.on : COMMON.off}
+          </Words>
+          <View style={[styles.track, on && styles.trackOn]}>
+            <View style={[styles.thumb, on && styles.thumbOn]} />
+          </View>
+        </View>
+      </RowBody>
+    </Tappable>
+  );
+}

@@ -1,0 +1,84 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { PropsWithChildren } from 'react';
+import { Modal, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SheetInput } from '@core/device/keyboard';
+import { leaveScreen } from '@core/routes';
+import { useOnScreen } from '@core/useOnScreen';
+import { SPACE } from '@theme/tokens';
+
+import { COMMON } from '../wording';
+import { Button } from './Button';
+import { InputKind } from './Field';
+import { Row } from './Layout';
+import { Overlays } from './Overlays';
+import { useStyles } from './Sheet.styles';
+import { Words } from './Words';
+
+// The library's own handle and ground announce themselves as sliders.
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+function Ground({ style }: Pick<ViewProps, 'style'>) {
+  return <View style={[style, useStyles().ground]} />;
+}
+
+interface Props {
+  title: string;
+  /** Leaves the route unless given. */
+  onClose?: () => void;
+}
+
+/** A sheet that is open for as long as it is mounted. Escape, Back, a drag or a tap outside closes it. */
+export function Sheet({ title, onClose = leaveScreen, children }: PropsWithChildren<Props>) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  if (!useOnScreen()) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}>
+      <GestureHandlerRootView style={styles.root}>
+        <View
+          style={styles.scrim}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View style={styles.column}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={{ duration: 250 }}
+            enablePanDownToClose
+            enableContentPanningGesture={false}
+            keyboardBlurBehavior="restore"
+            topInset={top}
+            maxDynamicContentSize={height - top - SPACE.xl}
+            handleComponent={Handle}
+            backgroundComponent={Ground}
+            onClose={onClose}>
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: bottom + SPACE.xl }]}>
+                <Row spread>
+                  <Words variant="heading">{title}</Words>
+                  <Button kind="plain" compact label={COMMON.close} onPress={onClose} />
+                </Row>
+                <InputKind value={SheetInput}>{children}</InputKind>
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+        <Overlays />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
