@@ -1,0 +1,23 @@
+// Runs the server on the local network, and Expo's dev server with its QR code. The app finds the
+// server on the machine that its code came from.
+import { spawn } from 'node:child_process';
+
+const env = { HOST: '0.0.0.0', PORT: '3000', ...process.env };
+const server = spawn(process.execPath, ['backend/dist/cli.mjs', ...process.argv.slice(2)], {
+  env,
+  stdio: ['ignore', 'inherit', 'inherit'],
+});
+const expo = spawn(process.execPath, ['../node_modules/expo/bin/cli', 'start', '--lan'], {
+  cwd: 'mobile',
+  env: { ...env, EXPO_PUBLIC_SERVER_PORT: env.PORT, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  stdio: 'inherit',
+});
+
+function stop(code: number | null) {
+  process.exitCode ??= code ?? 0;
+  server.kill();
+  expo.kill();
+}
+server.on('exit', stop);
+expo.on('exit', stop);
+process.on('SIGTERM', () => stop(0));
