@@ -2,7 +2,8 @@ import type { Feature } from '@core/routes';
 import { Unbuilt } from '@shared/Unbuilt';
 
 import type { homeRoutes } from './routes';
+import { HomeScreen } from './screens/HomeScreen';
 
 export const homeFeature: Feature<typeof homeRoutes> = {
-  screens: { Home: Unbuilt, Muted: Unbuilt },
+  screens: { Home: HomeScreen, Muted: Unbuilt },
 };

@@ -1,0 +1,11 @@
+import { Screen } from '@shared/kit/Screen';
+
+import { HomeTop } from '../components/HomeTop';
+
+export function HomeScreen() {
+  return (
+    <Screen>
+      <HomeTop />
+    </Screen>
+  );
+}
