@@ -1,8 +1,8 @@
 import type { Feature } from '@core/routes';
-import { Unbuilt } from '@shared/Unbuilt';
 
 import type { availabilityRoutes } from './routes';
+import { NetworkingSheet } from './screens/NetworkingSheet';
 
 export const availabilityFeature: Feature<typeof availabilityRoutes> = {
-  screens: { NetworkingMode: Unbuilt },
+  screens: { NetworkingMode: NetworkingSheet },
 };

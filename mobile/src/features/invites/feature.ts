@@ -1,8 +1,8 @@
 import type { Feature } from '@core/routes';
-import { Unbuilt } from '@shared/Unbuilt';
 
 import type { invitesRoutes } from './routes';
+import { InviteSheet } from './screens/InviteSheet';
 
 export const invitesFeature: Feature<typeof invitesRoutes> = {
-  screens: { Invite: Unbuilt },
+  screens: { Invite: InviteSheet },
 };

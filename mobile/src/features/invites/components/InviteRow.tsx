@@ -1,3 +1,16 @@
-import type { FC } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
-export const InviteRow: FC = () => null;
+import { LinkRow } from '@shared/kit/Rows';
+
+import { WORDS } from '../wording';
+
+export function InviteRow() {
+  const navigation = useNavigation();
+  return (
+    <LinkRow
+      icon="person-add-outline"
+      label={WORDS.row}
+      onPress={() => navigation.navigate('Invite')}
+    />
+  );
+}
