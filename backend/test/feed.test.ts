@@ -245,7 +245,7 @@ describe('a mute', () => {
     const [reader, ana, ben] = await readerOf('Ana', 'Ben');
     const [readerHears, anaHears] = [await community.listen(reader), await community.listen(ana)];
     const feedChanges = ({ heard }) =>
-      heard.filter(([, { topic }]) => topic === 'feed').map(([, { id }]) => id);
+      heard.filter(([, { topic }]) => ['feed', 'mute'].includes(topic)).map(([, { id }]) => id);
     const anaSees = () =>
       Promise.all(['/me', '/feed', '/feed/progress', '/mutes'].map(path => ana.get(path)));
     const before = await anaSees();

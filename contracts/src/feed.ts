@@ -68,7 +68,7 @@ export const feedApi = {
     access: 'member',
     query: feedFilter,
     reply: feedProgress,
-    refreshOn: ['feed', 'connection'],
+    refreshOn: ['feed', 'mute', 'connection'],
   }),
   markSeen: endpoint({
     method: 'PUT',
@@ -88,7 +88,7 @@ export const mutesApi = {
     access: 'member',
     query: pageQuery,
     reply: pageOf(mutedMember),
-    refreshOn: ['feed', 'connection'],
+    refreshOn: ['mute', 'connection'],
   }),
   mute: endpoint({
     method: 'PUT',

@@ -9,6 +9,7 @@ export type LiveTopic =
   | 'intro'
   | 'conversation'
   | 'feed'
+  | 'mute'
   | 'note'
   | 'invite'
   | 'event'

@@ -26,13 +26,13 @@ export async function mute(work: WorkAs, mutedId: string) {
     .insert(mutes)
     .values({ memberId: viewerId, mutedId, createdAt: now })
     .onConflictDoNothing();
-  work.announce([viewerId], { topic: 'feed', id: mutedId });
+  work.announce([viewerId], { topic: 'mute', id: mutedId });
   return {};
 }
 
 export async function unmute({ db, viewerId, announce }: WorkAs, mutedId: string) {
   await db.delete(mutes).where(and(eq(mutes.memberId, viewerId), eq(mutes.mutedId, mutedId)));
-  announce([viewerId], { topic: 'feed', id: mutedId });
+  announce([viewerId], { topic: 'mute', id: mutedId });
   return {};
 }
 
