@@ -1,0 +1,4 @@
+export const visits = {
+  RequestComposer: { params: ({ stranger }) => ({ memberId: stranger.id }) },
+  AskIntro: { params: ({ stranger }) => ({ personId: stranger.id }) },
+};

@@ -1,0 +1,3 @@
+export const visits = {
+  Thread: { params: ({ friend }) => ({ id: friend.id }) },
+};

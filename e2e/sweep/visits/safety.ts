@@ -1,0 +1,4 @@
+export const visits = {
+  MemberSafety: { params: ({ friend }) => ({ memberId: friend.id }) },
+  Report: { params: ({ friend }) => ({ memberId: friend.id }) },
+};
