@@ -55,7 +55,7 @@ test('the sweep fails on each kind of fault', async ({ open }) => {
     heading.insertAdjacentHTML(
       'afterend',
       `<p style="height: 8px; overflow: hidden">Cut</p>
-       <p style="margin: 0">Under</p><p style="margin: -18px 0 0">Over</p>
+       <div><p style="margin: 0">Under</p><p style="margin: -18px 0 0">Over</p></div>
        <p style="font-size: 12px; color: #777">Tiny</p>
        <button style="height: 30px; font-size: 16px">Small</button>
        <div style="width: 900px; flex: none">Wide</div>`,

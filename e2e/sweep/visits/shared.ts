@@ -21,6 +21,7 @@ const refused = [{ ...write, problem: { code: 'refused', message: longest(100) }
 export const visits = {
   'Directory: with a waiting write': {
     async act(page) {
+      await page.waitForFunction(() => localStorage.getItem('cache')?.includes('"/me"'));
       await page.route('**/api/**', route => route.abort());
       await fillQueue(page, { waiting: [write], refused: [] });
       await page.reload();

@@ -1,7 +1,7 @@
 import { loadAsync } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, useEffect, useLayoutEffect, useMemo, useState } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { type PropsWithChildren, useEffect, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { Appearance, useWindowDimensions } from 'react-native';
 
 import { paintChrome } from '@core/device/chrome';
 import { useSystemText } from '@core/device/systemText';
@@ -12,6 +12,13 @@ import type { Typeface } from '@theme/reading';
 import { buildTheme } from '@theme/theme';
 
 import { ICON_FONT } from './Icon';
+
+// React Native Web's own hook subscribes again at every render, and can miss a change meanwhile.
+function watchScheme(changed: () => void) {
+  const watch = Appearance.addChangeListener(changed);
+  return () => watch.remove();
+}
+const systemIsDark = () => Appearance.getColorScheme() === 'dark';
 
 /** The typeface to draw with: the chosen one once its files are in, or the system's if they fail. */
 function useLoadedTypeface(chosen: Typeface) {
@@ -36,7 +43,7 @@ export function ThemeRoot({ children }: PropsWithChildren) {
   const choices = useReadingChoices();
   const typeface = useLoadedTypeface(choices.typeface);
   const { scale, bold } = useSystemText();
-  const dark = useColorScheme() === 'dark';
+  const dark = useSyncExternalStore(watchScheme, systemIsDark);
   const { width } = useWindowDimensions();
 
   const theme = useMemo(
