@@ -1,8 +1,10 @@
 import type { Feature } from '@core/routes';
-import { Unbuilt } from '@shared/Unbuilt';
 
 import type { safetyRoutes } from './routes';
+import { BlockedScreen } from './screens/BlockedScreen';
+import { MemberSafetySheet } from './screens/MemberSafetySheet';
+import { ReportScreen } from './screens/ReportScreen';
 
 export const safetyFeature: Feature<typeof safetyRoutes> = {
-  screens: { MemberSafety: Unbuilt, Report: Unbuilt, Blocked: Unbuilt },
+  screens: { MemberSafety: MemberSafetySheet, Report: ReportScreen, Blocked: BlockedScreen },
 };

@@ -5,7 +5,7 @@ import type { RouteTable } from '@core/routes';
 declare module '@core/routes' {
   interface AppRoutes {
     MemberSafety: { memberId: string };
-    Report: { memberId?: string; signal?: SignalKind; messageId?: string };
+    Report: { memberId?: string; signal?: SignalKind; messageId?: string } | undefined;
     Blocked: undefined;
   }
 }
