@@ -20,6 +20,14 @@ const directorySearch = memberSearch.extend({
 });
 export type DirectorySearch = z.infer<typeof directorySearch>;
 
+const connectionSearch = memberSearch.extend({
+  sharesWith: recordId
+    .optional()
+    .describe('Only those whose signals share a word with this member’s.'),
+  sharedSignal: signalKind.optional().describe('Compares with this one of their signals alone.'),
+});
+export type ConnectionSearch = z.infer<typeof connectionSearch>;
+
 /** In the order in which they are listed. */
 export const DIRECTORY_SECTIONS = ['premium', 'standard'] as const;
 export const directorySection = z.enum(DIRECTORY_SECTIONS);
@@ -66,7 +74,7 @@ export const directoryApi = {
     path: '/connections',
     summary: 'My connections, in alphabetical order',
     access: 'member',
-    query: memberSearch,
+    query: connectionSearch,
     reply: pageOf(memberCard),
     refreshOn: ['member', 'connection'],
   }),

@@ -1,11 +1,11 @@
 import { type Page, recordId } from '@intro-network/contracts/common';
 import {
+  type ConnectionSearch,
   DIRECTORY_SECTIONS,
   type DirectoryEntry,
   type DirectorySearch,
   type DirectorySection,
   directorySection,
-  type MemberSearch,
 } from '@intro-network/contracts/directory';
 import type { MemberCard } from '@intro-network/contracts/members';
 import { storableString } from '@intro-network/contracts/text';
@@ -19,7 +19,7 @@ import { entitlements } from '../../platform/tables/premium';
 import type { ReadingAs } from '../../platform/work';
 import { connectedPair } from '../../relations/conditions';
 import { cardColumns, type CardRow, toCard, visibleTo } from '../cards';
-import { matchesAsConnection, matchesFor } from './matching';
+import { matchesAsConnection, matchesFor, sharesWords } from './matching';
 
 const nameKey = z.object({ name: storableString('The name'), id: recordId });
 const directoryKey = nameKey.extend({ section: directorySection, asOf: z.int().min(0) });
@@ -86,10 +86,14 @@ export async function listDirectory(
 
 export async function listConnections(
   reading: ReadingAs,
-  search: MemberSearch,
+  search: ConnectionSearch,
 ): Promise<Page<MemberCard>> {
   const rows = await alphabetically(reading, {
-    where: [connectedPair(reading.viewerId, members.id), matchesAsConnection(search)],
+    where: [
+      connectedPair(reading.viewerId, members.id),
+      matchesAsConnection(search),
+      await sharesWords(reading, search),
+    ],
     after: readCursor(search.cursor, nameKey),
     count: search.limit + 1,
   });

@@ -1,8 +1,12 @@
-import type { MemberSearch } from '@intro-network/contracts/directory';
+import type { ConnectionSearch, MemberSearch } from '@intro-network/contracts/directory';
+import { sharedWordForms } from '@intro-network/contracts/sharedWords';
+import { SIGNAL_KINDS } from '@intro-network/contracts/signals';
 import { type SQL, sql } from 'drizzle-orm';
 
 import { members } from '../../platform/tables/members';
-import { searchQuery } from '../searchIndex';
+import type { ReadingAs } from '../../platform/work';
+import { requireCard } from '../cards';
+import { anySignalTerm, searchQuery } from '../searchIndex';
 
 type Search = Pick<MemberSearch, 'q' | 'kind'>;
 
@@ -12,6 +16,18 @@ const wordsOf = ({ q, kind }: Search) => (q ? sql`${searchQuery(q, kind)}::tsque
 export function matchesAsConnection(search: Search): SQL | undefined {
   const words = wordsOf(search);
   return words && sql`${members.searchForConnections} @@ ${words}`;
+}
+
+/** Connections whose signals share a word with what the viewer may see of another member's. */
+export async function sharesWords(
+  reading: ReadingAs,
+  { sharesWith, sharedSignal }: ConnectionSearch,
+) {
+  if (!sharesWith) return undefined;
+  const { signals } = await requireCard(reading, sharesWith);
+  const kinds = sharedSignal ? [sharedSignal] : SIGNAL_KINDS;
+  const forms = sharedWordForms(kinds.map(kind => signals[kind]?.text ?? '').join(' '));
+  return sql`${members.searchForConnections} @@ ${anySignalTerm(forms)}::tsquery`;
 }
 
 /**
