@@ -91,7 +91,7 @@ it.each([
   answer = failure;
   expect(await draft()).toEqual({
     status: 503,
-    body: { code: 'unavailable', message: expect.stringMatching(message) },
+    body: { code: 'no_draft', message: expect.stringMatching(message) },
   });
 
   answer = says('I am back.');

@@ -16,6 +16,7 @@ export const ERROR_STATUS = {
   too_large: 413,
   too_fast: 429,
   server_fault: 500,
+  no_draft: 503,
   unavailable: 503,
 } as const;
 

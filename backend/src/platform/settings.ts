@@ -8,7 +8,8 @@ const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address such as ${example}` });
 
 const portRule = { error: 'must be a whole number from 0 to 65535' };
-const secondsRule = { error: 'must be a whole number of seconds from 1 to 60' };
+// The app gives up on any call after 30 seconds.
+const secondsRule = { error: 'must be a whole number of seconds from 1 to 25' };
 
 const environment = z.object({
   PORT: z.coerce.number(portRule).int(portRule).min(0, portRule).max(65535, portRule).default(3000),
@@ -33,7 +34,7 @@ const environment = z.object({
     .number(secondsRule)
     .int(secondsRule)
     .min(1, secondsRule)
-    .max(60, secondsRule)
+    .max(25, secondsRule)
     .default(20),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

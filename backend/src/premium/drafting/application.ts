@@ -29,7 +29,7 @@ const textsOf = (signals: SignalSet, close: boolean) =>
 function fitted(written: string, limit: number): string {
   const text = fitTo(written, limit);
   if (text) return text;
-  throw new Refusal('unavailable', 'No wording came back that fits. Try again, or write your own.');
+  throw new Refusal('no_draft', 'No wording came back that fits. Try again, or write your own.');
 }
 
 export function createDrafting(wiring: Wiring) {

@@ -60,7 +60,7 @@ export function createModelDrafter({ baseUrl, model, seconds }: ModelServer, log
       const status: unknown = fault instanceof OpenAI.APIError ? fault.status : undefined;
       log.warn({ timedOut: signal.aborted, status }, 'the language model gave no draft');
       const trouble = signal.aborted ? 'is taking too long' : 'is not available';
-      throw new Refusal('unavailable', `The drafter ${trouble}. Try again, or write your own.`);
+      throw new Refusal('no_draft', `The drafter ${trouble}. Try again, or write your own.`);
     }
   }
 
