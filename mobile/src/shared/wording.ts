@@ -25,6 +25,7 @@ export const COMMON = {
   review: 'Review',
   someNotSent: 'Something was not sent.',
   notSentTitle: 'Not sent',
+  chooseText: 'Choose which to keep',
   copyText: 'Copy my text',
   copied: 'Copied.',
   discard: 'Discard',

@@ -15,6 +15,8 @@ interface WriteRules<E extends Endpoint> {
   merge?: (earlier: InputOf<E>, later: InputOf<E>) => InputOf<E>;
   /** Moves a waiting edit onto the version that an earlier edit of its `record` produced. */
   rebase?: (waiting: InputOf<E>, reply: ReplyOf<E>, sent: InputOf<E>) => InputOf<E>;
+  /** Opens the screen on which to choose, when its record changed or went while it waited. */
+  compare?: (input: InputOf<E>) => void;
 }
 
 type Description = Pick<QueuedWrite, 'label' | 'text' | 'record'>;
@@ -62,6 +64,16 @@ export function queuedWrite<E extends Endpoint>(endpoint: E, rules: WriteRules<E
     useRefused: () =>
       useQueue(useShallow(({ refused }) => refused.filter(isMine))) as RefusedWrite<InputOf<E>>[],
   };
+}
+
+/** Whether it was refused because its record changed or went while it waited. */
+export const wasOvertaken = ({ problem }: RefusedWrite) =>
+  problem.code === 'stale' || problem.code === 'not_found';
+
+/** The way to choose between texts, for a refused write that trying again would not help. */
+export function comparisonOf(write: RefusedWrite) {
+  const compare = kinds.get(kindOf(write))?.compare;
+  return compare && wasOvertaken(write) ? () => compare(write.input as never) : undefined;
 }
 
 /** Queues a refused write again, unchanged. */

@@ -12,6 +12,7 @@ export interface AfterSending {
   refresh: readonly LiveTopic[];
   onSent?: (reply: never, input: never) => void;
   rebase?: (waiting: never, reply: never, sent: never) => Call['input'];
+  compare?: (input: never) => void;
 }
 
 export const kindOf = ({ method, path }: Omit<Call, 'input'>) => `${method} ${path}`;

@@ -1,8 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useEffect } from 'react';
 
-import { retryRefused } from '@core/queue/queuedWrite';
-import { discardRefused, useQueue } from '@core/queue/store';
+import { comparisonOf, retryRefused } from '@core/queue/queuedWrite';
+import { discardRefused, type RefusedWrite, useQueue } from '@core/queue/store';
 
 import { Button } from '../kit/Button';
 import { Card, Row } from '../kit/Layout';
@@ -12,6 +12,17 @@ import { Words } from '../kit/Words';
 import { COMMON } from '../wording';
 
 const copy = (text: string) => setStringAsync(text).then(() => showDone(COMMON.copied));
+
+function NextStep({ write, onLeave }: { write: RefusedWrite; onLeave: () => void }) {
+  const compare = comparisonOf(write);
+  function press() {
+    if (!compare) return retryRefused(write);
+    onLeave();
+    compare();
+  }
+  const label = compare ? COMMON.chooseText : COMMON.tryAgain;
+  return <Button kind="secondary" compact label={label} onPress={press} />;
+}
 
 /** Each refused write with the server's message and the member's text, until they deal with it. */
 export function RefusedWrites({ onClose }: { onClose: () => void }) {
@@ -30,12 +41,7 @@ export function RefusedWrites({ onClose }: { onClose: () => void }) {
           <Words tone="error">{write.problem.message}</Words>
           {write.text ? <Words selectable>{write.text}</Words> : null}
           <Row>
-            <Button
-              kind="secondary"
-              compact
-              label={COMMON.tryAgain}
-              onPress={() => retryRefused(write)}
-            />
+            <NextStep write={write} onLeave={onClose} />
             {write.text ? (
               <Button
                 kind="secondary"
