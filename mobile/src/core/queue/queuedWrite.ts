@@ -67,7 +67,7 @@ export function queuedWrite<E extends Endpoint>(endpoint: E, rules: WriteRules<E
 }
 
 /** Whether it was refused because its record changed or went while it waited. */
-export const wasOvertaken = ({ problem }: RefusedWrite) =>
+export const wasOvertaken = ({ problem }: Pick<RefusedWrite, 'problem'>) =>
   problem.code === 'stale' || problem.code === 'not_found';
 
 /** The way to choose between texts, for a refused write that trying again would not help. */

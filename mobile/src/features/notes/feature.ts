@@ -1,8 +1,11 @@
 import type { Feature } from '@core/routes';
-import { Unbuilt } from '@shared/Unbuilt';
 
+import { NoteSync } from './components/NoteSync';
 import type { notesRoutes } from './routes';
+import { NoteEditorScreen } from './screens/NoteEditorScreen';
+import { NotesScreen } from './screens/NotesScreen';
 
 export const notesFeature: Feature<typeof notesRoutes> = {
-  screens: { Notes: Unbuilt, NoteEditor: Unbuilt },
+  screens: { Notes: NotesScreen, NoteEditor: NoteEditorScreen },
+  Background: NoteSync,
 };

@@ -1,0 +1,12 @@
+import { eventsApi } from '@intro-network/contracts/events';
+import { uniq } from 'es-toolkit';
+
+import { useRead } from '@core/api/reads';
+
+const SHOWN = 4;
+
+/** The titles of the events that I most recently went to, or am at. */
+export function useRecentEvents(): string[] {
+  const { data } = useRead(eventsApi.myRsvps, { query: { when: 'begun', limit: SHOWN } });
+  return uniq(data?.items.map(({ title }) => title) ?? []);
+}
