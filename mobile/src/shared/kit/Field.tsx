@@ -74,6 +74,8 @@ export interface FieldProps extends FrameProps, Omit<TextInputProps, 'multiline'
   shape?: 'line' | 'wrap' | 'paragraph';
   /** The height to start with, in lines. */
   lines?: number;
+  /** The most that it grows to, in lines, for a field pinned to the screen. Then it scrolls. */
+  maxLines?: number;
   /** Inside the box, before and after the input. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -92,7 +94,7 @@ export function Field(props: FieldProps) {
     trailing,
     ...rest
   } = props;
-  const { lines = shape === 'paragraph' ? 3 : 1, ...input } = rest;
+  const { lines = shape === 'paragraph' ? 3 : 1, maxLines, ...input } = rest;
   const Input = use(InputKind);
   const id = useId();
   const styles = useStyles();
@@ -123,13 +125,14 @@ export function Field(props: FieldProps) {
           allowFontScaling={false}
           placeholderTextColor={colours.quiet}
           multiline={shape !== 'line'}
-          scrollEnabled={shape === 'line'}
+          scrollEnabled={shape === 'line' || maxLines !== undefined}
           blurOnSubmit={shape !== 'paragraph'}
           {...input}
           style={[
             styles.input,
             shape !== 'line' && {
               minHeight: lines * type.body.lineHeight + 24,
+              maxHeight: maxLines && maxLines * type.body.lineHeight + 24,
               lineHeight: type.body.lineHeight,
             },
             runsRightToLeft(input.value) && styles.rightToLeft,
