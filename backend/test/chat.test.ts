@@ -192,6 +192,7 @@ describe('history', async () => {
     const second = await history(ana, id, `limit=3&cursor=${first.nextCursor}`);
     expect([...textsOf(first), ...textsOf(second)]).toEqual(['5', '4', '3', '2', '1']);
     expect(second.nextCursor).toBeNull();
+    expect(await history(ana, id, 'before=3')).toEqual(second);
   });
 
   it('catches up after a number, oldest first', async () => {
@@ -206,7 +207,8 @@ describe('history', async () => {
       ...[
         'after=-1',
         'after=1.5',
-        'after=x',
+        'before=x',
+        'before=3&after=1',
         'after=1e12',
         `cursor=${cursorOf(['back', 1e12])}`,
       ].map(query => `/conversations/${id}/messages?${query}`),

@@ -80,13 +80,16 @@ export const conversationDetails = conversationBasics.extend({
 });
 export type ConversationDetails = z.infer<typeof conversationDetails>;
 
-export const historyQuery = pageQuery.extend({
-  after: z.coerce
-    .number<number>(seqRule)
-    .pipe(messageSeq)
-    .optional()
-    .describe('Gives the messages after this number, oldest first.'),
-});
+const seqInQuery = z.coerce.number<number>(seqRule).pipe(messageSeq).optional();
+
+export const historyQuery = pageQuery
+  .extend({
+    before: seqInQuery.describe('Gives the messages before this number, newest first.'),
+    after: seqInQuery.describe('Gives the messages after this number, oldest first.'),
+  })
+  .refine(({ before, after }) => before === undefined || after === undefined, {
+    error: 'Give before or after, not both.',
+  });
 export type HistoryQuery = z.infer<typeof historyQuery>;
 
 export const chatApi = {

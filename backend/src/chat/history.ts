@@ -16,16 +16,16 @@ const DIRECTIONS = {
 /** A cursor keeps its direction, so the next page needs nothing else. */
 const historyKey = z.tuple([z.enum(['back', 'forward']), messageSeq]);
 
-/** Pages back from the newest message or, with `after`, forward from one. */
+/** Pages back from the newest message or from `before`, or forward from `after`. */
 export async function readHistory(
   reading: ReadingAs,
   id: string,
-  { cursor, limit, after }: HistoryQuery,
+  { cursor, limit, before, after }: HistoryQuery,
 ) {
   await requireSide(reading, id);
   const [direction, from] = readCursor(cursor, historyKey) ?? [
     after === undefined ? 'back' : 'forward',
-    after,
+    after ?? before,
   ];
   const { beyond, order } = DIRECTIONS[direction];
   const rows = await reading.db
