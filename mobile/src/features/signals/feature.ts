@@ -1,8 +1,16 @@
 import type { Feature } from '@core/routes';
-import { Unbuilt } from '@shared/Unbuilt';
 
+import { CacheScrubber } from './components/CacheScrubber';
 import type { signalsRoutes } from './routes';
+import { NeedMetScreen } from './screens/NeedMetScreen';
+import { OnboardingScreen } from './screens/OnboardingScreen';
+import { SignalEditorScreen } from './screens/SignalEditorScreen';
 
 export const signalsFeature: Feature<typeof signalsRoutes> = {
-  screens: { Onboarding: Unbuilt, SignalEditor: Unbuilt },
+  screens: {
+    Onboarding: OnboardingScreen,
+    SignalEditor: SignalEditorScreen,
+    NeedMet: NeedMetScreen,
+  },
+  Background: CacheScrubber,
 };

@@ -14,8 +14,13 @@ import { Highlighted } from '../kit/Highlighted';
 import type { IconName } from '../kit/Icon';
 import { Row, Stack } from '../kit/Layout';
 import { Mark } from '../kit/Notice';
+import { Tappable } from '../kit/Tappable';
+import { Words } from '../kit/Words';
 import { Age } from '../time/Age';
+import { ageOf } from '../time/timeWords';
+import { useFromClock } from '../time/useFromClock';
 import { useStyles } from './SignalList.styles';
+import { AUDIENCE_LABELS, confirmedWords } from './wording';
 
 export const SIGNAL_ICONS: Record<SignalKind, IconName> = {
   workingOn: 'construct-outline',
@@ -34,10 +39,21 @@ interface Props {
   termsIn?: SignalKind;
   /** Drawn under each signal, such as its buttons. */
   below?: (kind: SignalKind, signal: Signal) => ReactNode;
+  /** Makes each signal a button. What is drawn below it stays outside. */
+  onPress?: (kind: SignalKind) => void;
+}
+
+function Confirmed({ at }: { at: string }) {
+  return (
+    <Words variant="time" tone="quiet">
+      {useFromClock(now => confirmedWords(ageOf(at, now)))}
+    </Words>
+  );
 }
 
 /** The one way that signals are shown. */
-export function SignalList({ signals, compact, ageless, terms, termsIn, below }: Props) {
+export function SignalList(props: Props) {
+  const { signals, compact, ageless, terms, termsIn, below, onPress } = props;
   const styles = useStyles();
   const { colours } = useLook();
 
@@ -47,11 +63,10 @@ export function SignalList({ signals, compact, ageless, terms, termsIn, below }:
         const signal = signals[kind];
         if (!signal?.text) return null;
         const ground = !compact && [styles.full, { backgroundColor: colours[`${kind}Ground`] }];
-        return (
-          <View
-            key={kind}
-            testID={`signal-${kind}`}
-            style={[styles.signal, { borderLeftColor: colours[kind] }, ground]}>
+        const confirmedAt = !ageless && signal.confirmedAt;
+        const guarded = signal.audience === 'connections';
+        const body = (
+          <>
             <Row spread style={styles.top}>
               <Mark icon={SIGNAL_ICONS[kind]} tone={kind} label={SIGNAL_LABELS[kind]} />
               {!ageless && <Age at={signal.updatedAt} />}
@@ -61,6 +76,26 @@ export function SignalList({ signals, compact, ageless, terms, termsIn, below }:
               text={signal.text}
               terms={(termsIn ?? kind) === kind ? terms : undefined}
             />
+            {(guarded || confirmedAt) && (
+              <Row spread style={styles.top}>
+                {guarded && (
+                  <Mark
+                    icon="lock-closed-outline"
+                    tone="quiet"
+                    label={AUDIENCE_LABELS.connections}
+                  />
+                )}
+                {confirmedAt && <Confirmed at={confirmedAt} />}
+              </Row>
+            )}
+          </>
+        );
+        return (
+          <View
+            key={kind}
+            testID={`signal-${kind}`}
+            style={[styles.signal, { borderLeftColor: colours[kind] }, ground]}>
+            {onPress ? <Tappable onPress={() => onPress(kind)}>{body}</Tappable> : body}
             {below?.(kind, signal)}
           </View>
         );

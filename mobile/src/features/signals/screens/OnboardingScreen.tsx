@@ -1,0 +1,79 @@
+import { TEXT_LIMITS } from '@intro-network/contracts/limits';
+import { SIGNAL_KINDS } from '@intro-network/contracts/signals';
+import { useNavigation } from '@react-navigation/native';
+import { FormProvider } from 'react-hook-form';
+
+import { endSession } from '@core/session/signingIn';
+import { FormProblem, FormText } from '@shared/forms/FormParts';
+import { Button } from '@shared/kit/Button';
+import { confirm } from '@shared/kit/confirm';
+import { Section, Stack } from '@shared/kit/Layout';
+import { Screen } from '@shared/kit/Screen';
+import { Words } from '@shared/kit/Words';
+import { PhotoField } from '@shared/members/PhotoField';
+
+import { ProfilePreview } from '../components/ProfilePreview';
+import { SignalField } from '../components/SignalField';
+import { useOnboarding } from '../hooks/useOnboarding';
+import { WORDS } from '../wording';
+
+async function signOut() {
+  const question = { title: WORDS.signOutQuestion, message: WORDS.signOutWarning };
+  if (await confirm({ ...question, action: WORDS.signOut })) endSession();
+}
+
+export function OnboardingScreen() {
+  const navigation = useNavigation();
+  const { form, finish } = useOnboarding();
+  const reading = (
+    <Button
+      kind="plain"
+      compact
+      icon="text-outline"
+      label={WORDS.reading}
+      name={WORDS.readingName}
+      onPress={() => navigation.navigate('Reading')}
+    />
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen title={WORDS.welcome} lead={WORDS.welcomeLead} actions={reading}>
+        <PhotoField name={form.watch('name')} />
+        <Stack gap="sm">
+          <FormText
+            form={form}
+            name="name"
+            label={WORDS.name}
+            limit={TEXT_LIMITS.name}
+            autoComplete="name"
+            autoCapitalize="words"
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus('headline')}
+          />
+          <FormText
+            form={form}
+            name="headline"
+            label={WORDS.headline}
+            hint={WORDS.headlineHint}
+            limit={TEXT_LIMITS.headline}
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus('workingOn')}
+          />
+        </Stack>
+        <Section title={WORDS.title}>
+          <Words tone="quiet">{WORDS.signalsLead}</Words>
+          {SIGNAL_KINDS.map(kind => (
+            <SignalField key={kind} kind={kind} />
+          ))}
+        </Section>
+        <Stack>
+          <FormProblem form={form} />
+          <Button label={WORDS.finish} onPress={finish} />
+          <ProfilePreview />
+          <Button kind="plain" label={WORDS.signOut} onPress={signOut} />
+        </Stack>
+      </Screen>
+    </FormProvider>
+  );
+}
