@@ -43,7 +43,7 @@ export function useKeptForm<Values extends FieldValues, Parsed>(options: Options
   }
 
   /** Makes a button's handler. If `send` succeeds the draft is dropped; if it throws, it stays. */
-  const submit = (send: (values: Parsed) => Promise<unknown>) => () =>
+  const submit = (send: (values: Parsed) => unknown) => () =>
     form.handleSubmit(async values => {
       try {
         await send(values);

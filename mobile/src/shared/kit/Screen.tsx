@@ -95,11 +95,16 @@ export function ScreenTitle({ title, lead, actions }: TitleProps) {
 }
 
 /** A scrolling screen that keeps its fields clear of the keyboard. Children are sections. */
-export function Screen({ children, title, ...heading }: PropsWithChildren<Partial<TitleProps>>) {
+export function Screen({
+  children,
+  title,
+  beside,
+  ...heading
+}: PropsWithChildren<Partial<TitleProps> & { beside?: ReactNode }>) {
   const styles = useStyles();
   const { scale } = useLook();
   return (
-    <ScreenFrame>
+    <ScreenFrame beside={beside}>
       <FormScroll
         tabIndex={0}
         clearance={2.5 * MIN_SIZE.button * Math.min(scale, 1.5)}

@@ -3,6 +3,7 @@ import { SIGNAL_KINDS, type SignalEdits } from '@intro-network/contracts/signals
 import { useMemo } from 'react';
 
 import { queuedWrite } from '@core/queue/queuedWrite';
+import { navigator } from '@core/routes';
 import { rememberMe, useMe } from '@core/session/me';
 
 import { WORDS } from '../wording';
@@ -15,6 +16,7 @@ const saving = queuedWrite(meApi.editSignals, {
   onSent: rememberMe,
   merge: (earlier, later) => ({ body: joinEdits(earlier.body, later.body) }),
   rebase: (waiting, { signals }, sent) => ({ body: rebaseEdits(waiting.body, sent.body, signals) }),
+  compare: () => navigator.navigate('SignalEditor'),
 });
 
 export function saveSignals(body: SignalEdits) {
