@@ -1,8 +1,9 @@
 import type { Feature } from '@core/routes';
-import { Unbuilt } from '@shared/Unbuilt';
 
 import type { directoryRoutes } from './routes';
+import { DirectoryScreen } from './screens/DirectoryScreen';
+import { MemberScreen } from './screens/MemberScreen';
 
 export const directoryFeature: Feature<typeof directoryRoutes> = {
-  screens: { Directory: Unbuilt, Member: Unbuilt },
+  screens: { Directory: DirectoryScreen, Member: MemberScreen },
 };

@@ -1,0 +1,39 @@
+import type { MemberCard } from '@intro-network/contracts/members';
+import { indexTerms, queryTerms, searchMatcher } from '@intro-network/contracts/search';
+import { SIGNAL_KINDS, type SignalKind, type SignalSet } from '@intro-network/contracts/signals';
+import { pick } from 'es-toolkit';
+
+export interface Narrowing {
+  q: string;
+  kind?: SignalKind;
+  available: boolean;
+}
+
+const termsIn = (signals: SignalSet, kind: SignalKind) => indexTerms(signals[kind]?.text ?? '');
+
+/** What a row shows: the signals that hold a searched word, or else the member's first signal. */
+export function signalsToShow(signals: SignalSet, { q, kind: only }: Narrowing): SignalSet {
+  const wanted = queryTerms(q);
+  const matched = (only ? [only] : SIGNAL_KINDS).filter(kind =>
+    wanted.some(start => termsIn(signals, kind).some(term => term.startsWith(start))),
+  );
+  const first = SIGNAL_KINDS.filter(kind => signals[kind]).slice(0, 1);
+  return pick(signals, matched.length > 0 ? matched : first);
+}
+
+/** The server's search, on the members that the device has saved. */
+export function narrowSaved<Member extends MemberCard>(
+  saved: Member[],
+  { q, kind, available }: Narrowing,
+  now: number,
+) {
+  const matches = searchMatcher(q);
+  const searched = ({ name, headline, signals }: Member) =>
+    kind
+      ? termsIn(signals, kind)
+      : [...indexTerms(`${name} ${headline}`), ...SIGNAL_KINDS.flatMap(k => termsIn(signals, k))];
+  return saved.filter(
+    member =>
+      matches(searched(member)) && (!available || Date.parse(member.availableUntil ?? '') > now),
+  );
+}
