@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren } from 'react';
-import { Modal, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { Modal, View, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,7 +36,6 @@ interface Props {
 export function Sheet({ title, onClose = leaveScreen, children }: PropsWithChildren<Props>) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   if (!useOnScreen()) return null;
 
   return (
@@ -58,18 +57,20 @@ export function Sheet({ title, onClose = leaveScreen, children }: PropsWithChild
             accessibilityRole={null}
             accessibilityLabel={null}
             animationConfigs={{ duration: 250 }}
+            // Otherwise a browser scrolls the sheet's container to reach the focus while it slides in.
+            detached
+            enableOverDrag={false}
             enablePanDownToClose
             enableContentPanningGesture={false}
             keyboardBlurBehavior="restore"
-            topInset={top}
-            maxDynamicContentSize={height - top - SPACE.xl}
+            topInset={top + SPACE.xl}
             handleComponent={Handle}
             backgroundComponent={Ground}
             onClose={onClose}>
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View style={[styles.content, { paddingBottom: bottom + SPACE.xl }]}>
                 <Row spread>
-                  <Words variant="heading">{title}</Words>
+                  <Words variant="title" level={2}>{title}</Words>
                   <Button kind="plain" compact label={COMMON.close} onPress={onClose} />
                 </Row>
                 <InputKind value={SheetInput}>{children}</InputKind>
