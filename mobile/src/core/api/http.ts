@@ -12,7 +12,7 @@ import { SERVER_ORIGIN } from '@config/server';
 
 import { expireToken, useSession } from '../session/session';
 
-const UNREACHABLE: Problem = {
+export const UNREACHABLE: Problem = {
   code: 'unavailable',
   message: 'The server cannot be reached. Check your connection and try again.',
 };
