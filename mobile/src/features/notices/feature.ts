@@ -1,8 +1,10 @@
 import type { Feature } from '@core/routes';
-import { Unbuilt } from '@shared/Unbuilt';
 
+import { NoticeBanner } from './components/NoticeBanner';
 import type { noticesRoutes } from './routes';
+import { NoticeSettingsScreen } from './screens/NoticeSettingsScreen';
 
 export const noticesFeature: Feature<typeof noticesRoutes> = {
-  screens: { NoticeSettings: Unbuilt },
+  screens: { NoticeSettings: NoticeSettingsScreen },
+  Background: NoticeBanner,
 };
