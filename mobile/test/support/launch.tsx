@@ -1,0 +1,45 @@
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanupAsync, configure, render, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, AppState, Linking } from 'react-native';
+
+import { queryClient } from '@core/api/cache';
+import { navigator } from '@core/routes';
+import { useSession } from '@core/session/session';
+import { wipeAccountStores } from '@core/storage/keptStore';
+
+import { App } from '../../src/App';
+
+/** The people and records of the sweep's community, and a visit for each route. */
+export const { world, visits } = JSON.parse(process.env.TEST_COMMUNITY);
+
+configure({ asyncUtilTimeout: 60_000 });
+
+let complaints;
+beforeEach(() => {
+  complaints = [];
+  // The server answers when it will, so updates outside `act` are expected.
+  jest.spyOn(console, 'error').mockImplementation((...words) => {
+    if (!/\bact\(/.test(words[0])) complaints.push(words.join(' '));
+  });
+  const subscription = { remove: () => undefined };
+  for (const source of [AccessibilityInfo, AppState, Linking]) {
+    jest.spyOn(source, 'addEventListener').mockReturnValue(subscription);
+  }
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  queryClient.clear();
+  wipeAccountStores();
+  await AsyncStorage.clear();
+  expect(complaints).toEqual([]);
+});
+
+/** Starts the whole app from a link, as `person` or signed out, and waits until it has loaded. */
+export async function launch(person, path = '/') {
+  await useSession.setState({ token: person?.token ?? null, memberId: person?.id ?? null });
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`intronetwork://${path.slice(1)}`);
+  render(<App />);
+  await waitFor(() => expect([navigator.isReady(), queryClient.isFetching()]).toEqual([true, 0]));
+}
