@@ -1,8 +1,22 @@
 import type { Feature } from '@core/routes';
-import { Unbuilt } from '@shared/Unbuilt';
 
+import { useAnythingAwaiting } from './hooks/useSection';
 import type { introsRoutes } from './routes';
+import { AskIntroScreen } from './screens/AskIntroScreen';
+import { FulfilAskScreen } from './screens/FulfilAskScreen';
+import { IntrosScreen } from './screens/IntrosScreen';
+import { MakeIntroScreen } from './screens/MakeIntroScreen';
+import { RequestComposerScreen } from './screens/RequestComposerScreen';
+import { RequestScreen } from './screens/RequestScreen';
 
 export const introsFeature: Feature<typeof introsRoutes> = {
-  screens: { Intros: Unbuilt, RequestComposer: Unbuilt, AskIntro: Unbuilt, MakeIntro: Unbuilt },
+  screens: {
+    Intros: IntrosScreen,
+    RequestComposer: RequestComposerScreen,
+    Request: RequestScreen,
+    AskIntro: AskIntroScreen,
+    MakeIntro: MakeIntroScreen,
+    FulfilAsk: FulfilAskScreen,
+  },
+  useDot: useAnythingAwaiting,
 };

@@ -5,14 +5,18 @@ import type { RouteTable } from '@core/routes';
 declare module '@core/routes' {
   interface AppRoutes {
     RequestComposer: { memberId: string };
+    Request: { id: string };
     AskIntro: { personId: string; introducerId?: string };
     MakeIntro: { personId?: string; signal?: SignalKind } | undefined;
+    FulfilAsk: { id: string };
   }
 }
 
 export const introsRoutes = {
   Intros: { path: 'intros', title: 'Intros' },
   RequestComposer: { path: 'members/:memberId/connect', title: 'Ask to connect' },
+  Request: { path: 'requests/:id', title: 'Request to connect' },
   AskIntro: { path: 'members/:personId/ask', title: 'Ask for an intro' },
   MakeIntro: { path: 'intros/new', title: 'Make an intro' },
+  FulfilAsk: { path: 'intros/:id/make', title: 'Make the intro' },
 } satisfies RouteTable;

@@ -1,3 +1,28 @@
-import type { FC } from 'react';
+import { openTab } from '@core/routes';
+import { Button } from '@shared/kit/Button';
+import { Section } from '@shared/kit/Layout';
 
-export const AwaitingAnswer: FC = () => null;
+import { useSection } from '../hooks/useSection';
+import { TAB } from '../wording';
+import { ItemCard } from './ItemCard';
+
+/** For Home: the newest requests and intros that need my answer, or nothing. */
+export function AwaitingAnswer() {
+  const { items, hasNextPage, accept } = useSection('awaiting');
+  if (!items?.length) return null;
+  return (
+    <Section title={TAB.awaiting}>
+      {items.map(item => (
+        <ItemCard key={item.id} item={item} accept={accept} />
+      ))}
+      {hasNextPage && (
+        <Button
+          kind="secondary"
+          label={TAB.seeAll}
+          name={TAB.seeAllName}
+          onPress={() => openTab('Intros')}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,11 @@
+import { themedStyles } from '@theme/look';
+import { RADIUS, SPACE } from '@theme/tokens';
+
+export const useStyles = themedStyles(({ colours, stacked }) => ({
+  well: {
+    backgroundColor: colours.sunken,
+    borderRadius: RADIUS.field,
+    padding: stacked ? SPACE.sm : SPACE.md,
+  },
+  top: { rowGap: 0 },
+}));

@@ -1,0 +1,63 @@
+import type { SectionItem } from '@intro-network/contracts/intros';
+import type { MemberCard } from '@intro-network/contracts/members';
+import type { PropsWithChildren } from 'react';
+
+import { Icon, type IconName } from '@shared/kit/Icon';
+import { Card, Row, Stack } from '@shared/kit/Layout';
+import { Words } from '@shared/kit/Words';
+import { SignalList } from '@shared/signals/SignalList';
+import { Age } from '@shared/time/Age';
+
+import { subjectOf } from '../services/items';
+import { useStyles } from './CardParts.styles';
+
+/** The card of a request or an intro: what it is and how old, then its children. */
+export function ItemFrame({
+  item,
+  lead,
+  children,
+}: PropsWithChildren<{ item: SectionItem; lead: string }>) {
+  return (
+    <Card role="group" aria-label={subjectOf(item)}>
+      <Row spread style={useStyles().top}>
+        <Words variant="label" tone="quiet" strong>
+          {lead}
+        </Words>
+        <Age at={item.at} />
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+/** What someone wrote with a request or an intro, if they wrote anything. */
+export function TheirWords({ by, text }: { by?: string; text: string | null }) {
+  const styles = useStyles();
+  if (!text) return null;
+  return (
+    <Stack gap="none" style={styles.well}>
+      {by && (
+        <Words variant="label" tone="quiet">
+          {by}
+        </Words>
+      )}
+      <Words>{text}</Words>
+    </Stack>
+  );
+}
+
+export const TheirSignals = ({ member }: { member: MemberCard }) => (
+  <SignalList signals={member.signals} compact ageless />
+);
+
+/** A section with nothing in it. Four stand on one screen, so it is one line and no more. */
+export function EmptyLine({ icon, message }: { icon: IconName; message: string }) {
+  return (
+    <Row overflow="stack" gap="md" style={useStyles().well}>
+      <Icon name={icon} size={24} />
+      <Words variant="label" tone="quiet">
+        {message}
+      </Words>
+    </Row>
+  );
+}
