@@ -16,7 +16,10 @@ export const ENDS_TOO_SOON = 'The end must be after the start.';
 const eventInstant = instant.regex(IN_RANGE, OUT_OF_RANGE);
 
 const timeZone = storableString('The time zone')
-  .refine(knownZone, { error: 'Choose a time zone, such as Europe/London.', abort: true })
+  .refine(knownZone, {
+    error: 'Enter a time zone or its city, such as Europe/London or New York.',
+    abort: true,
+  })
   .overwrite(typed => knownZone(typed) ?? typed);
 
 /** A web address, or nothing. "example.com/demo-night" is taken to mean https. */

@@ -1,7 +1,18 @@
-import { attempt, memoize, uniq } from 'es-toolkit';
+import { attempt, deburr, memoize, uniq } from 'es-toolkit';
 
 const DAY = 86_400_000;
 const ZONE_NAME = /^[a-z][\w+/-]{1,63}$/i;
+const WHOLE_NAME = /\/|^(utc|gmt)$/i;
+const REGIONS = [
+  'Europe',
+  'America',
+  'Asia',
+  'Africa',
+  'Australia',
+  'Pacific',
+  'Atlantic',
+  'Indian',
+];
 
 /** A reading of a clock, with no zone: `2030-07-01T18:00`. */
 export type WallClock = string;
@@ -20,18 +31,26 @@ const clockOf = memoize(
     }),
 );
 
-/** The IANA name as it is usually written, or undefined when there is no such zone. */
-export function knownZone(typed: string): string | undefined {
-  const timeZone = typed.trim().replaceAll(' ', '_');
-  if (!ZONE_NAME.test(timeZone)) return undefined;
+function resolveZone(timeZone: string): string | undefined {
   const [, known] = attempt(
     () => new Intl.DateTimeFormat('en-GB', { timeZone }).resolvedOptions().timeZone,
   );
   if (known === null) return undefined;
   // Intl swaps some names for older ones, such as Asia/Calcutta for Asia/Kolkata.
-  return known.toLowerCase() === timeZone.toLowerCase() || !timeZone.includes('/')
+  return known === 'UTC' || known.toLowerCase() === timeZone.toLowerCase()
     ? known
-    : timeZone;
+    : timeZone.replace(/(^|[/_])[a-z]/g, initial => initial.toUpperCase());
+}
+
+/**
+ * The IANA name for a zone or its city ("new york"), or undefined when there is none.
+ * Abbreviations are not taken: to Intl, BST is Bangladesh.
+ */
+export function knownZone(typed: string): string | undefined {
+  const name = deburr(typed.trim()).replace(/\s+/g, '_');
+  if (!ZONE_NAME.test(name)) return undefined;
+  const names = WHOLE_NAME.test(name) ? [name] : REGIONS.map(region => `${region}/${name}`);
+  return names.map(resolveZone).find(Boolean);
 }
 
 export const deviceZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;

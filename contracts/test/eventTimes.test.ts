@@ -61,10 +61,13 @@ it('finds every instant again from its wall clock, in every zone', () => {
   expect(instantsAt('2011-12-30T12:00', 'Pacific/Apia')).toEqual([]);
 });
 
-it('keeps a zone’s present name', () => {
-  expect(['Asia/Kolkata', 'utc', 'Nowhere'].map(knownZone)).toEqual([
-    'Asia/Kolkata',
-    'UTC',
-    undefined,
-  ]);
+it.each([
+  ['Asia/Kolkata', 'Asia/Kolkata'],
+  ['kolkata', 'Asia/Kolkata'],
+  [' são  paulo', 'America/Sao_Paulo'],
+  ['utc', 'UTC'],
+  ['BST', undefined],
+  ['Nowhere', undefined],
+])('reads the zone %j as %s', (typed, zone) => {
+  expect(knownZone(typed)).toBe(zone);
 });
