@@ -1,0 +1,66 @@
+import { useQuery } from '@tanstack/react-query';
+import { type BarcodeSettings, CameraView } from 'expo-camera';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { loadQrDecoder, openCameraSettings } from '@core/device/camera';
+import { useOnScreen } from '@core/useOnScreen';
+import { Button } from '@shared/kit/Button';
+import { Notice } from '@shared/kit/Notice';
+import { Spinner } from '@shared/kit/States';
+import { COMMON } from '@shared/wording';
+
+import { useCameraAccess } from '../hooks/useCameraAccess';
+import { DOOR } from '../wording';
+import { useStyles } from './Viewfinder.styles';
+
+const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
+
+function Trouble({ message, retry }: { message: string; retry: () => unknown }) {
+  return (
+    <Notice tone="error" icon="camera-outline" message={message}>
+      <Button kind="secondary" compact label={COMMON.tryAgain} onPress={retry} />
+    </Notice>
+  );
+}
+
+/** The camera, reporting each QR code it sees, or what stands in its way. */
+export function Viewfinder({ onCode }: { onCode: (code: string) => void }) {
+  const styles = useStyles();
+  const onScreen = useOnScreen();
+  const { granted, ask } = useCameraAccess();
+  const [broken, setBroken] = useState(false);
+  const decoder = useQuery({
+    queryKey: ['qr-decoder'],
+    queryFn: () => loadQrDecoder().then(() => true),
+    staleTime: Infinity,
+    meta: { fleeting: true },
+  });
+
+  if (granted === false) {
+    return openCameraSettings ? (
+      <Notice icon="camera-outline" message={DOOR.denied}>
+        <Button compact label={DOOR.openSettings} onPress={openCameraSettings} />
+      </Notice>
+    ) : (
+      <Trouble message={`${DOOR.denied} ${DOOR.deniedInBrowser}`} retry={ask} />
+    );
+  }
+  if (decoder.isError) return <Trouble message={DOOR.noDecoder} retry={() => decoder.refetch()} />;
+  if (broken) return <Trouble message={DOOR.noCamera} retry={() => setBroken(false)} />;
+
+  return (
+    <View role="img" aria-label={DOOR.viewfinder} accessible style={styles.frame}>
+      {granted && decoder.data && onScreen ? (
+        <CameraView
+          style={styles.camera}
+          barcodeScannerSettings={QR_ONLY}
+          onBarcodeScanned={({ data }) => onCode(data)}
+          onMountError={() => setBroken(true)}
+        />
+      ) : (
+        <Spinner />
+      )}
+    </View>
+  );
+}
