@@ -1,4 +1,4 @@
 import { themedStyles } from '@theme/look';
 import { SPACE } from '@theme/tokens';
 
-export const useStyles = themedStyles(() => ({ masthead: { paddingTop: SPACE.xxl } }));
+export const useStyles = themedStyles(() => ({ masthead: { paddingTop: SPACE.lg } }));

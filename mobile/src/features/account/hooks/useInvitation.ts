@@ -5,7 +5,7 @@ import { useRead } from '@core/api/reads';
 
 /** The code of an invite link, if it could be one, and what the server says about it. */
 export function useInvitation(fromLink: string | undefined) {
-  const code = invitesApi.preview.params.safeParse({ code: fromLink }).data?.code;
+  const code = invitesApi.preview.params.safeParse({ code: fromLink || undefined }).data?.code;
   const { data, error } = useRead(
     invitesApi.preview,
     { params: { code: code ?? '' } },

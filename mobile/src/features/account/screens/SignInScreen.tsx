@@ -8,12 +8,13 @@ import { beginSession } from '@core/session/signingIn';
 import { FormPassword, FormProblem, FormText } from '@shared/forms/FormParts';
 import { useKeptForm } from '@shared/forms/useKeptForm';
 import { Button } from '@shared/kit/Button';
-import { Divider, Stack } from '@shared/kit/Layout';
+import { Stack } from '@shared/kit/Layout';
 import { Notice } from '@shared/kit/Notice';
 import { Screen } from '@shared/kit/Screen';
 
 import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD } from '../components/fields';
 import { FootLinks } from '../components/FootLinks';
+import { HowItWorks } from '../components/HowItWorks';
 import { InvitationNotice } from '../components/InvitationNotice';
 import { Masthead } from '../components/Masthead';
 import { useInvitation } from '../hooks/useInvitation';
@@ -60,8 +61,8 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
           />
         </Stack>
       </Stack>
-      <Divider />
-      <Stack gap="xs">
+      <Stack>
+        <HowItWorks />
         <Button
           kind="secondary"
           label={WORDS.signUpTitle}

@@ -29,10 +29,13 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
 
   return (
     <Screen title={WORDS.joinTitle}>
-      <Stack>
-        <InvitationNotice {...invitation} />
-        <HowItWorks />
-      </Stack>
+      {/* An invite link skips the first screen, which says what the product is. */}
+      {code && (
+        <Stack>
+          <InvitationNotice {...invitation} />
+          <HowItWorks />
+        </Stack>
+      )}
       <Stack gap="lg">
         <FormText
           {...EMAIL_FIELD}

@@ -3,7 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMe } from '@core/session/me';
 import { RowGroup } from '@shared/kit/Layout';
 import { LinkRow } from '@shared/kit/Rows';
+import { showFailure } from '@shared/kit/toasts';
 
+import { restorePurchases } from '../services/restorePurchases';
 import { WORDS } from '../wording';
 
 export function MembershipRows() {
@@ -27,7 +29,7 @@ export function MembershipRows() {
       <LinkRow
         icon="refresh-outline"
         label={WORDS.restore}
-        onPress={() => navigation.navigate('Paywall')}
+        onPress={() => void restorePurchases().catch(showFailure)}
       />
     </RowGroup>
   );

@@ -33,7 +33,7 @@ export function DetailsScreen() {
 
   return (
     <Screen title={WORDS.editProfile}>
-      <PhotoField />
+      <PhotoField name={form.watch('name')} />
       <Stack>
         <FormText
           form={form}

@@ -8,6 +8,7 @@ import { Screen } from '@shared/kit/Screen';
 import { Words } from '@shared/kit/Words';
 import { Face } from '@shared/members/Face';
 import { AvailableMark } from '@shared/members/MemberHeader';
+import { useOwnPhotoUrl } from '@shared/members/ownPhoto';
 
 import { MembershipRows } from '../components/MembershipRows';
 import { PreferenceRows } from '../components/PreferenceRows';
@@ -17,11 +18,12 @@ import { WORDS } from '../wording';
 export function OwnProfileScreen() {
   const navigation = useNavigation();
   const me = useOwnDetails();
+  const photoUrl = useOwnPhotoUrl();
 
   return (
     <Screen>
       <Stack centred>
-        <Face member={me} size="large" />
+        <Face member={{ name: me.name, photoUrl }} size="large" />
         <Stack centred gap="xs">
           <Words variant="title" centred>
             {me.name}
