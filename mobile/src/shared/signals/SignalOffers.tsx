@@ -7,30 +7,34 @@ import { Row } from '../kit/Layout';
 
 export const OFFERS = { know: 'I know someone', help: 'I can help' };
 
-/** The two ways to answer a connection's signal. Children join the row. */
-export function SignalOffers({
-  member,
-  kind,
-  children,
-}: PropsWithChildren<{ member: { id: string; name: string }; kind: SignalKind }>) {
+interface Subject {
+  member: { id: string; name: string };
+  kind: SignalKind;
+}
+
+/** The two ways to answer a connection's signal. */
+export function useSignalOffers({ member, kind }: Subject) {
   const navigation = useNavigation();
-  const about = `${member.name}, ${SIGNAL_LABELS[kind]}`;
+  const offer = (label: string, onPress: () => void) => ({
+    label,
+    name: `${label}: ${member.name}, ${SIGNAL_LABELS[kind]}`,
+    onPress,
+  });
+  return [
+    offer(OFFERS.know, () =>
+      navigation.navigate('MakeIntro', { personId: member.id, signal: kind }),
+    ),
+    offer(OFFERS.help, () => navigation.navigate('Thread', { id: member.id, quote: kind })),
+  ];
+}
+
+/** The offers as buttons. Children join the row. */
+export function SignalOffers({ children, ...subject }: PropsWithChildren<Subject>) {
   return (
     <Row>
-      <Button
-        kind="secondary"
-        compact
-        label={OFFERS.know}
-        name={`${OFFERS.know}: ${about}`}
-        onPress={() => navigation.navigate('MakeIntro', { personId: member.id, signal: kind })}
-      />
-      <Button
-        kind="secondary"
-        compact
-        label={OFFERS.help}
-        name={`${OFFERS.help}: ${about}`}
-        onPress={() => navigation.navigate('Thread', { id: member.id, quote: kind })}
-      />
+      {useSignalOffers(subject).map(offer => (
+        <Button key={offer.label} kind="secondary" compact {...offer} />
+      ))}
       {children}
     </Row>
   );
