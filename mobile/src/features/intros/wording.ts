@@ -11,7 +11,7 @@ interface Named {
 
 const named = ({ name }: Named) => isolate(name);
 const both = (one: Named, other: Named) => `${named(one)} and ${named(other)}`;
-const day = (at: string) => format(at, 'd MMMM');
+const day = (at: string) => format(at, 'd MMM');
 
 const SIGNAL_LEADS: Record<SignalKind, string> = {
   workingOn: 'is working on',
@@ -65,8 +65,7 @@ export const CARD = {
   introducedBy: (introducer: Named) => `Intro from ${named(introducer)}`,
   introTo: (other: Named) => `Intro to ${named(other)}`,
   introOf: (one: Named, other: Named) => `Intro of ${both(one, other)}`,
-  says: (author: Named) => `${named(author)} says`,
-  privately: (at: string) => `Your answer is private. Answer by ${day(at)}.`,
+  privately: (at: string) => `Answer in private by ${day(at)}.`,
   youAccepted: 'You accepted. The conversation opens once you have both said yes.',
   asksForIntro: 'Asks you for an intro',
   wouldMeet: 'Would like to meet',

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMe } from '@core/session/me';
 import { Button } from '@shared/kit/Button';
 import { Mark } from '@shared/kit/Notice';
-import { requestWrite } from '@shared/members/requestWrite';
+import { requestSending } from '@shared/members/requestSending';
 
 import { ROOM } from '../wording';
 
@@ -13,7 +13,7 @@ export function QuickConnect({ member, eventTitle }: { member: Attendee; eventTi
   const navigation = useNavigation();
   const me = useMe();
   const { id, name, connected, request } = member;
-  const unsent = requestWrite.usePending().some(({ input }) => input.body.toId === id);
+  const unsent = requestSending.usePending().some(({ input }) => input.body.toId === id);
 
   if (id === me.id) return <Mark icon="person" tone="quiet" label={ROOM.you} />;
   if (connected) return <Mark icon="checkmark-circle" tone="success" label={ROOM.connected} />;
@@ -26,7 +26,7 @@ export function QuickConnect({ member, eventTitle }: { member: Attendee; eventTi
     ? { label: ROOM.answer, onPress: () => navigation.navigate('Member', { id }) }
     : {
         label: ROOM.connect,
-        onPress: () => requestWrite.submit({ body }, { label: ROOM.requestLabel(name) }),
+        onPress: () => requestSending.submit({ body }, { label: ROOM.requestLabel(name) }),
       };
   return (
     <Button

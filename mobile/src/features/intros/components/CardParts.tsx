@@ -31,16 +31,11 @@ export function ItemFrame({
 }
 
 /** What someone wrote with a request or an intro, if they wrote anything. */
-export function TheirWords({ by, text }: { by?: string; text: string | null }) {
+export function TheirWords({ text }: { text: string | null }) {
   const styles = useStyles();
   if (!text) return null;
   return (
-    <Stack gap="none" style={styles.well}>
-      {by && (
-        <Words variant="label" tone="quiet">
-          {by}
-        </Words>
-      )}
+    <Stack style={styles.well}>
       <Words>{text}</Words>
     </Stack>
   );

@@ -10,7 +10,13 @@ import { TAB } from '../wording';
 export function IntrosScreen() {
   const navigation = useNavigation();
   const make = (
-    <Button compact icon="add" label={TAB.make} onPress={() => navigation.navigate('MakeIntro')} />
+    <Button
+      kind="secondary"
+      compact
+      icon="add"
+      label={TAB.make}
+      onPress={() => navigation.navigate('MakeIntro')}
+    />
   );
   return (
     <Screen title={TAB.title} actions={make}>
