@@ -1,6 +1,7 @@
 import type { Problem } from '@intro-network/contracts/errors';
 
 import type { Call } from '../api/http';
+import { useUnsentMessages } from '../chat/unsent';
 import { accountStore } from '../storage/keptStore';
 
 export interface QueuedWrite<Input = Call['input']> extends Omit<Call, 'input'> {
@@ -26,9 +27,10 @@ export const useQueue = accountStore<{ waiting: QueuedWrite[]; refused: RefusedW
   refused: [],
 });
 
-/** How many writes would be lost by signing out now. */
+/** How many writes and messages would be lost by signing out now. */
 export const useUnsentCount = () =>
-  useQueue(({ waiting, refused }) => waiting.length + refused.length);
+  useQueue(({ waiting, refused }) => waiting.length + refused.length) +
+  useUnsentMessages(({ unsent }) => unsent.length);
 
 export function discardRefused(key: string) {
   useQueue.setState(({ refused }) => ({ refused: refused.filter(write => write.key !== key) }));

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
+import { type Unsent, useUnderWay } from '@core/chat/unsent';
 import { Tappable } from '@shared/kit/Tappable';
 import { Span, Words } from '@shared/kit/Words';
 import { dayOf } from '@shared/time/timeWords';
@@ -9,7 +10,6 @@ import { useFromClock } from '@shared/time/useFromClock';
 
 import type { Line } from '../services/lines';
 import { followLink, piecesOf } from '../services/links';
-import { type Unsent, useUnderWay } from '../stores/unsent';
 import { MESSAGES } from '../wording';
 import { useStyles } from './Bubble.styles';
 import { NotSent } from './NotSent';

@@ -3,13 +3,13 @@ import { TEXT_LIMITS } from '@intro-network/contracts/limits';
 import { type ComponentRef, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { keepThreadDraft, readThreadDraft, useThreadDraft } from '@core/storage/threadDraft';
 import { Button } from '@shared/kit/Button';
 import { Field } from '@shared/kit/Field';
 import { Stack } from '@shared/kit/Layout';
 import { DraftButton } from '@shared/premium/DraftButton';
 import { useLook } from '@theme/look';
 
-import { keepThreadDraft, readThreadDraft, useThreadDraft } from '../stores/threadDraft';
 import { MESSAGES } from '../wording';
 import { useStyles } from './ThreadView.styles';
 

@@ -2,6 +2,8 @@ import type { ConversationSummary } from '@intro-network/contracts/chat';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { useUnderWay, useUnsentIn } from '@core/chat/unsent';
+import { useThreadDraft } from '@core/storage/threadDraft';
 import { Dot, Row, Stack } from '@shared/kit/Layout';
 import { Mark } from '@shared/kit/Notice';
 import { Tappable } from '@shared/kit/Tappable';
@@ -9,8 +11,6 @@ import { Words } from '@shared/kit/Words';
 import { Face } from '@shared/members/Face';
 import { Age } from '@shared/time/Age';
 
-import { useThreadDraft } from '../stores/threadDraft';
-import { useUnderWay, useUnsentIn } from '../stores/unsent';
 import { MESSAGES, nameIn } from '../wording';
 import { useStyles } from './ConversationRow.styles';
 

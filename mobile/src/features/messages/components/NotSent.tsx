@@ -1,3 +1,4 @@
+import { forgetUnsent, type Unsent } from '@core/chat/unsent';
 import { Button } from '@shared/kit/Button';
 import { confirm } from '@shared/kit/confirm';
 import { Row } from '@shared/kit/Layout';
@@ -5,7 +6,6 @@ import { Mark } from '@shared/kit/Notice';
 import { Words } from '@shared/kit/Words';
 import { COMMON } from '@shared/wording';
 
-import { forgetUnsent, type Unsent } from '../stores/unsent';
 import { MESSAGES } from '../wording';
 import { useStyles } from './Bubble.styles';
 

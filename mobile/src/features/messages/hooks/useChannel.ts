@@ -5,10 +5,10 @@ import { use, useEffect, useRef } from 'react';
 import { problemOf } from '@core/api/http';
 import type { ChatChannel } from '@core/chat/chat';
 import { ChatSource } from '@core/chat/chatSource';
+import { forgetUnsent, noteAttempt, noteFailure, type Unsent } from '@core/chat/unsent';
 import { speak } from '@core/device/speak';
 
 import { catchUp, receive } from '../services/history';
-import { forgetUnsent, noteAttempt, noteFailure, type Unsent } from '../stores/unsent';
 import { MESSAGES } from '../wording';
 
 /** Stays in the conversation's channel for as long as it takes messages, and sends through it. */

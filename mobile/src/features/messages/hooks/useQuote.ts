@@ -3,7 +3,8 @@ import { SIGNAL_LABELS, signalKind } from '@intro-network/contracts/signals';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { addToThreadDraft } from '../stores/threadDraft';
+import { addToThreadDraft } from '@core/storage/threadDraft';
+
 import { MESSAGES } from '../wording';
 
 /** Adds the signal that the route names to the draft, once. Pass `other` when it is up to date. */

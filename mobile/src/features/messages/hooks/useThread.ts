@@ -2,12 +2,12 @@ import type { ConversationDetails } from '@intro-network/contracts/chat';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
+import { forgetUnsent, useUnsentIn } from '@core/chat/unsent';
 import { useMe } from '@core/session/me';
 import { useOnScreen } from '@core/useOnScreen';
 
 import { historyOptions, loadEarlier } from '../services/history';
 import { linesOf } from '../services/lines';
-import { forgetUnsent, useUnsentIn } from '../stores/unsent';
 import { useReadMark } from './useReadMark';
 
 /** A conversation's lines as far back as they are loaded, and the way to load more. */

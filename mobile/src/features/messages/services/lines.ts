@@ -1,7 +1,7 @@
 import type { ChatMessage } from '@intro-network/contracts/chat';
 import { isSameDay } from 'date-fns/isSameDay';
 
-import type { Unsent } from '../stores/unsent';
+import type { Unsent } from '@core/chat/unsent';
 
 /** One bubble: a stored message, or one of mine that the server has not acknowledged. */
 export interface Line {

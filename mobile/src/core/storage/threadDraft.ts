@@ -1,4 +1,4 @@
-import { keepDraft, readDraft, useDrafts } from '@core/storage/drafts';
+import { keepDraft, readDraft, useDrafts } from './drafts';
 
 const keyOf = (memberId = '') => `thread:${memberId}`;
 const asText = (draft: unknown) => (typeof draft === 'string' ? draft : '');

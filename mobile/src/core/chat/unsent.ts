@@ -2,7 +2,7 @@ import type { OutgoingMessage } from '@intro-network/contracts/chat';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { accountStore } from '@core/storage/keptStore';
+import { accountStore } from '../storage/keptStore';
 
 export interface Unsent extends Required<OutgoingMessage> {
   writtenAt: string;
@@ -11,17 +11,19 @@ export interface Unsent extends Required<OutgoingMessage> {
 }
 
 /** Messages with no acknowledgement yet. They outlast a restart, and only Retry sends them again. */
-const useUnsent = accountStore<{ unsent: Unsent[] }>('unsentMessages', { unsent: [] });
+export const useUnsentMessages = accountStore<{ unsent: Unsent[] }>('unsentMessages', {
+  unsent: [],
+});
 
 /** The client ids that are waiting for an answer now. */
 export const useUnderWay = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 export const useUnsentIn = (id: string) =>
-  useUnsent(useShallow(({ unsent }) => unsent.filter(each => each.conversationId === id)));
+  useUnsentMessages(useShallow(({ unsent }) => unsent.filter(each => each.conversationId === id)));
 
 export function noteAttempt(message: Unsent) {
   useUnderWay.setState(({ ids }) => ({ ids: [...ids, message.clientId] }));
-  useUnsent.setState(({ unsent }) => {
+  useUnsentMessages.setState(({ unsent }) => {
     if (!unsent.some(({ clientId }) => clientId === message.clientId)) unsent.push(message);
   });
 }
@@ -31,14 +33,14 @@ function endAttempt(clientId: string) {
 }
 
 export function noteFailure(clientId: string, refusal?: string) {
-  useUnsent.setState(({ unsent }) => {
+  useUnsentMessages.setState(({ unsent }) => {
     for (const each of unsent) if (each.clientId === clientId) each.refusal = refusal;
   });
   endAttempt(clientId);
 }
 
 export function forgetUnsent(clientId: string) {
-  useUnsent.setState(({ unsent }) => ({
+  useUnsentMessages.setState(({ unsent }) => ({
     unsent: unsent.filter(each => each.clientId !== clientId),
   }));
   endAttempt(clientId);
