@@ -37,9 +37,9 @@ afterEach(async () => {
 });
 
 /** Starts the whole app from a link, as `person` or signed out, and waits until it has loaded. */
-export async function launch(person, path = '/') {
+export async function launch(person, path = '/', renderOptions = {}) {
   await useSession.setState({ token: person?.token ?? null, memberId: person?.id ?? null });
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`intronetwork://${path.slice(1)}`);
-  render(<App />);
+  render(<App />, renderOptions);
   await waitFor(() => expect([navigator.isReady(), queryClient.isFetching()]).toEqual([true, 0]));
 }
