@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import type { Pages } from '@core/api/reads';
 
 import { Divider, Stack } from './Layout';
+import { ListCell } from './ListCell';
 import { ScreenFrame, ScreenTitle, type TitleProps } from './Screen';
 import { useStyles } from './Screen.styles';
 import { Bones, Failed, Spinner } from './States';
@@ -63,6 +64,7 @@ export function ListScreen<Item>({
         onRefresh={refetch && pull}
         onEndReachedThreshold={1.5}
         onEndReached={() => hasNextPage && void fetchNextPage?.()}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <Stack inset style={styles.listTop}>

@@ -12,6 +12,7 @@ import { useQuestion } from './confirm';
 import { Card } from './Layout';
 import { Notice } from './Notice';
 import { useStyles } from './Overlays.styles';
+import { resumeToast } from './toasts';
 import { Words } from './Words';
 
 function Dialog() {
@@ -69,20 +70,24 @@ const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /**
  * Where dialogs and toasts appear. A sheet has its own, since a phone shows nothing from beneath
- * a modal; the one mounted last is used.
+ * a modal; that of the sheet opened last is used.
  */
-export function Overlays() {
+export function Overlays({ inSheet }: { inSheet?: boolean }) {
   const id = useId();
   const { top } = useSafeAreaInsets();
   const inFront = useHosts(({ ids }) => ids.at(-1) === id);
   useEffect(() => {
-    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    useHosts.setState(({ ids }) => ({ ids: inSheet ? [...ids, id] : [id, ...ids] }));
     return () => useHosts.setState(({ ids }) => ({ ids: ids.filter(other => other !== id) }));
-  }, [id]);
+  }, [id, inSheet]);
+  useEffect(() => {
+    if (inFront) resumeToast();
+  }, [inFront]);
 
+  if (!inFront) return null;
   return (
     <>
-      {inFront && <Dialog />}
+      <Dialog />
       <Toast config={TOASTS} type="done" topOffset={top + SPACE.sm} swipeable={false} />
     </>
   );

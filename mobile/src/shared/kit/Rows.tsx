@@ -1,5 +1,5 @@
 import type { Tone } from '@intro-network/contracts/palette';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useId } from 'react';
 import { View } from 'react-native';
 
 import { useLook } from '@theme/look';
@@ -18,7 +18,8 @@ interface RowWords {
   tone?: Tone;
 }
 
-function RowBody({ label, detail, icon, tone, children }: PropsWithChildren<RowWords>) {
+function RowBody(props: PropsWithChildren<RowWords & { detailId?: string }>) {
+  const { label, detail, detailId, icon, tone, children } = props;
   const styles = useStyles();
   const { stacked } = useLook();
   return (
@@ -31,7 +32,7 @@ function RowBody({ label, detail, icon, tone, children }: PropsWithChildren<RowW
       <Stack gap="none" grow>
         <Words tone={tone}>{label}</Words>
         {detail && (
-          <Words variant="label" tone="quiet">
+          <Words id={detailId} variant="label" tone="quiet">
             {detail}
           </Words>
         )}
@@ -58,15 +59,17 @@ export function SwitchRow({
   ...words
 }: RowWords & { on: boolean; onChange: (on: boolean) => void }) {
   const styles = useStyles();
+  const detailId = useId();
   return (
     <Tappable
       role="switch"
       aria-checked={on}
       aria-label={words.label}
+      aria-describedby={words.detail && detailId}
       accessibilityHint={words.detail}
       onPress={() => onChange(!on)}
       style={styles.row}>
-      <RowBody {...words}>
+      <RowBody {...words} detailId={detailId}>
         <View style={styles.state} aria-hidden>
           <Words variant="label" tone="quiet">
             {on ? COMMON.on : COMMON.off}

@@ -70,7 +70,9 @@ export function Sheet({ title, onClose = leaveScreen, children }: PropsWithChild
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View style={[styles.content, { paddingBottom: bottom + SPACE.xl }]}>
                 <Row spread>
-                  <Words variant="title" level={2}>{title}</Words>
+                  <Words variant="title" level={2}>
+                    {title}
+                  </Words>
                   <Button kind="plain" compact label={COMMON.close} onPress={onClose} />
                 </Row>
                 <InputKind value={SheetInput}>{children}</InputKind>
@@ -78,7 +80,7 @@ export function Sheet({ title, onClose = leaveScreen, children }: PropsWithChild
             </BottomSheetScrollView>
           </BottomSheet>
         </View>
-        <Overlays />
+        <Overlays inSheet />
       </GestureHandlerRootView>
     </Modal>
   );
