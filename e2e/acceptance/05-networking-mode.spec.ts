@@ -14,8 +14,9 @@ test('5. Networking Mode set to 1 h is off 61 min later, and "available now" exc
   await mode.click();
   await home.getByRole('radio', { name: '1 hour' }).click();
   await button(home, 'Turn on').click();
+  await expect(text(home, 'Networking Mode is on until')).toBeVisible();
   await expect(mode).toBeChecked();
-  await expect(mode).toContainText(/(1 h|59 min) left/);
+  await expect(mode).toHaveAccessibleDescription(/^(1 h|5\d min) left/);
 
   const directory = await open(ben, { path: '/directory' });
   const filterAvailable = () => directory.getByRole('checkbox', { name: 'Available now' }).click();

@@ -2,7 +2,7 @@ import { AVAILABILITY_MAX_HOURS } from '@intro-network/contracts/limits';
 
 export const WORDS = {
   title: 'Networking Mode',
-  whenOff: 'Show that you are free to talk',
+  whenOff: 'Show you’re free to talk',
   lead: 'Members see “Available now” beside your name. It turns itself off.',
   howLong: 'For how long?',
   choices: { hour: '1 hour', evening: 'Until 6 pm today', custom: 'Custom time' },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { Divider, Stack } from '@shared/kit/Layout';
 import { SwitchRow } from '@shared/kit/Rows';
 import { showFailure } from '@shared/kit/toasts';
 import { useFromClock } from '@shared/time/useFromClock';
@@ -7,9 +8,11 @@ import { useFromClock } from '@shared/time/useFromClock';
 import { clockTime, timeLeft } from '../endTimes';
 import { setAvailableUntil, useAvailableUntil } from '../services/availability';
 import { WORDS } from '../wording';
+import { useStyles } from './NetworkingSwitch.styles';
 
 /** The countdown is the switch's description, not its name, so a screen reader does not repeat it. */
 export function NetworkingSwitch() {
+  const styles = useStyles();
   const navigation = useNavigation();
   const until = useAvailableUntil();
   const countdown = useFromClock(now => {
@@ -23,11 +26,14 @@ export function NetworkingSwitch() {
   }
 
   return (
-    <SwitchRow
-      label={WORDS.title}
-      detail={countdown || WORDS.whenOff}
-      on={countdown !== ''}
-      onChange={turn}
-    />
+    <Stack gap="none" style={styles.foot}>
+      <Divider />
+      <SwitchRow
+        label={WORDS.title}
+        detail={countdown || WORDS.whenOff}
+        on={countdown !== ''}
+        onChange={turn}
+      />
+    </Stack>
   );
 }

@@ -1,6 +1,6 @@
 import { queryTerms, searchMatcher } from '@intro-network/contracts/search';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { Button } from '@shared/kit/Button';
 import { ListScreen } from '@shared/kit/ListScreen';
@@ -16,7 +16,7 @@ export function NotesScreen() {
   const navigation = useNavigation();
   const { notes, download } = useNotes();
   const [typed, setTyped] = useState('');
-  const search = useDeferredValue(typed.trim());
+  const search = typed.trim();
   const terms = useMemo(() => queryTerms(search), [search]);
   const found = useMemo(() => {
     const matches = searchMatcher(search);
