@@ -106,6 +106,7 @@ export const SUBMIT = {
   venue: 'Venue',
   link: 'Link (optional)',
   description: 'Description (optional)',
+  checkTimes: 'Check the start and end above.',
   send: 'Send for review',
   label: (title: string) => `Your event “${isolate(title)}”`,
   submissions: 'Your submissions',

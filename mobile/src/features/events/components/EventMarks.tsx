@@ -5,11 +5,9 @@ import { Mark } from '@shared/kit/Notice';
 
 import { useGoing } from '../services/rsvps';
 import { EVENT } from '../wording';
-import { useStyles } from './EventRow.styles';
 
 /** Where I stand with an event. */
 export function EventMarks({ event }: { event: EventListing }) {
-  const styles = useStyles();
   const going = useGoing(event);
   const { status, rsvp, hosting, isHostEvent } = event;
   if (status === 'cancelled')
@@ -18,7 +16,7 @@ export function EventMarks({ event }: { event: EventListing }) {
 
   const standing = rsvp?.status === 'checkedIn' ? EVENT.checkedIn : EVENT.going;
   return (
-    <Row gap="md" style={styles.marks}>
+    <Row>
       {going && <Mark icon="checkmark-circle" tone="success" label={standing} />}
       {going && rsvp?.moved && <Mark icon="alert-circle" tone="needNow" label={EVENT.moved} />}
       {hosting && <Mark icon="key-outline" tone="workingOn" label={EVENT.hosting} />}

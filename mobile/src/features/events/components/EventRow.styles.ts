@@ -10,7 +10,6 @@ export const useStyles = themedStyles(({ colours, scale }) => ({
     minWidth: AVATAR_SIZE.medium * scale,
     padding: SPACE.sm,
   },
-  marks: { rowGap: 0 },
   faces: { flexDirection: 'row', paddingRight: SPACE.xs },
   face: { marginRight: -SPACE.xs },
 }));

@@ -23,7 +23,7 @@ export function QuickConnect({ member, eventTitle }: { member: Attendee; eventTi
 
   const body = { toId: id, message: ROOM.greeting(eventTitle) };
   const { label, onPress } = request
-    ? { label: ROOM.answer, onPress: () => navigation.navigate('Member', { id }) }
+    ? { label: ROOM.answer, onPress: () => navigation.navigate('Request', { id: request.id }) }
     : {
         label: ROOM.connect,
         onPress: () => requestSending.submit({ body }, { label: ROOM.requestLabel(name) }),

@@ -9,6 +9,7 @@ import { useKeptForm } from '@shared/forms/useKeptForm';
 import { Button } from '@shared/kit/Button';
 import { DateTimeField } from '@shared/kit/DateTimeField';
 import { Stack } from '@shared/kit/Layout';
+import { Notice } from '@shared/kit/Notice';
 import { Screen } from '@shared/kit/Screen';
 import { usePremiumGate } from '@shared/premium/usePremiumGate';
 
@@ -78,6 +79,9 @@ export function SubmitEventScreen() {
           limit={TEXT_LIMITS.eventDescription}
         />
       </Stack>
+      {(start.fieldState.invalid || end.fieldState.invalid) && (
+        <Notice tone="error" message={SUBMIT.checkTimes} />
+      )}
       <FormProblem form={form} />
       <Button label={SUBMIT.send} onPress={() => gate(send)} />
     </Screen>
