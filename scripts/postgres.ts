@@ -28,7 +28,7 @@ function serverUser() {
 
 /** Runs `job` against a throw-away PostgreSQL server on loopback, started with these settings. */
 export async function withPostgres<Result>(
-  job: (url: string) => Promise<Result>,
+  job: (url: string, server: { stop: () => void; start: () => void }) => Promise<Result>,
   settings: Record<string, string | number> = {},
 ): Promise<Result> {
   const folder = mkdtempSync(join(tmpdir(), 'intro-postgres-'));
@@ -48,11 +48,15 @@ export async function withPostgres<Result>(
     .map(([name, value]) => `-c ${name}=${value}`)
     .join(' ');
   run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--locale=C');
-  run('pg_ctl', '--wait', '--log', join(folder, 'log'), '-o', options, 'start');
+  const server = {
+    start: () => void run('pg_ctl', '--wait', '--log', join(folder, 'log'), '-o', options, 'start'),
+    stop: () => void run('pg_ctl', '--mode=immediate', 'stop'),
+  };
+  server.start();
   try {
-    return await job(`postgres://postgres@127.0.0.1:${port}/postgres`);
+    return await job(`postgres://postgres@127.0.0.1:${port}/postgres`, server);
   } finally {
-    run('pg_ctl', '--mode=immediate', 'stop');
+    if (existsSync(join(folder, 'data', 'postmaster.pid'))) server.stop();
     rmSync(folder, { recursive: true });
   }
 }

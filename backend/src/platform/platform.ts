@@ -10,6 +10,7 @@ import { createApp } from './http/app';
 import { createServe } from './http/serve';
 import { forgetOldKeys } from './idempotency';
 import { createLive, guardNamespace } from './live';
+import { openRedis } from './redis';
 import type { Settings } from './settings';
 import { createTransactor, type Reading, type Work } from './work';
 
@@ -25,16 +26,18 @@ interface Parts {
 
 /** What every context is handed when it mounts. */
 export async function createPlatform({ settings, database, clock, log, isPremium }: Parts) {
-  const app = await createApp(log);
+  const redis = settings.REDIS_URL ? await openRedis(settings.REDIS_URL, log) : undefined;
+  const app = await createApp(log, { trustProxy: settings.TRUST_PROXY, redis: redis?.counters });
   const io = new Server(app.server, {
     serveClient: false,
     maxHttpBufferSize: SOCKET_PAYLOAD_BYTES,
   });
+  redis?.share(io);
   const read = (): Reading => ({ db: database.db, now: clock() });
 
   const live = createLive(io);
   guardNamespace(live.namespace, log, token => identify(read(), token));
-  const { on, transact } = createTransactor(database.db, clock, live);
+  const { on, transact } = createTransactor(database, clock, live);
 
   app.get('/health', { schema: { hide: true } }, async () => {
     await database.db.execute(sql`select 1`);
@@ -57,6 +60,7 @@ export async function createPlatform({ settings, database, clock, log, isPremium
   });
   app.addHook('onClose', async () => {
     clearInterval(choreTimer);
+    await redis?.close();
     await database.close();
   });
 

@@ -7,6 +7,7 @@ import { SetupError } from './refusal';
 const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address such as ${example}` });
 
+const proxyRule = { error: 'must list addresses or ranges, such as 10.0.0.5,10.1.0.0/16' };
 const portRule = { error: 'must be a whole number from 0 to 65535' };
 // The app gives up on any call after 30 seconds.
 const secondsRule = { error: 'must be a whole number of seconds from 1 to 25' };
@@ -17,6 +18,15 @@ const environment = z.object({
   DATA_DIR: z.string().default(envPaths('intro-network', { suffix: '' }).data),
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/database').optional(),
   REDIS_URL: address(/^rediss?$/, 'redis://host:6379').optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform(list => list.split(',').map(entry => entry.trim()))
+    .pipe(
+      z.array(
+        z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')], proxyRule),
+      ),
+    )
+    .optional(),
   PUBLIC_URL: address(/^https?$/, 'https://intro.example.org')
     .transform(url => new URL(url).origin)
     .optional(),
@@ -46,6 +56,6 @@ export function readSettings(variables: Record<string, string | undefined>): Set
   const read = environment.safeParse(pickBy(variables, value => Boolean(value?.trim())));
   if (read.success) return read.data;
   throw new SetupError(
-    read.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}.`).join('\n'),
+    read.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}.`).join('\n'),
   );
 }

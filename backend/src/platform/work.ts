@@ -2,7 +2,7 @@ import type { LiveChange } from '@intro-network/contracts/live';
 import { retry } from 'es-toolkit';
 
 import type { Clock } from './clock';
-import type { Db } from './database/database';
+import type { Database, Db } from './database/database';
 import type { DomainEvents } from './domainEvents';
 import type { Live } from './live';
 
@@ -35,7 +35,7 @@ const DEADLOCK = '40P01';
 const lostDeadlock = (fault: unknown) =>
   (fault as { cause?: { code?: string } }).cause?.code === DEADLOCK;
 
-export function createTransactor(db: Db, clock: Clock, live: Live) {
+export function createTransactor(database: Database, clock: Clock, live: Live) {
   const listeners: { [Name in keyof DomainEvents]?: Listener<Name>[] } = {};
 
   function on<Name extends keyof DomainEvents>(name: Name, listener: Listener<Name>) {
@@ -44,7 +44,7 @@ export function createTransactor(db: Db, clock: Clock, live: Live) {
 
   async function attempt<Result>(job: (work: Work) => Promise<Result>): Promise<Result> {
     const effects: (() => void)[] = [];
-    const result = await db.transaction(transaction => {
+    const result = await database.transaction(transaction => {
       const work: Work = {
         db: transaction,
         now: clock(),

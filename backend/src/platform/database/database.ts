@@ -5,6 +5,7 @@ export type Db = PgDatabase<PgQueryResultHKT>;
 
 export interface Database {
   db: Db;
+  transaction: <Result>(job: (db: Db) => Promise<Result>) => Promise<Result>;
   /** Housekeeping that a PostgreSQL server does for itself. */
   maintain?: () => Promise<unknown>;
   close: () => Promise<void>;

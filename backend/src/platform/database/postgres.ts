@@ -4,7 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { SetupError } from '../refusal';
-import { type Database, DRIZZLE_OPTIONS } from './database';
+import { type Database, type Db, DRIZZLE_OPTIONS } from './database';
 
 /** Instances that start together take turns: the lock ends with this connection. */
 async function migrateAlone(connectionString: string, migrationsFolder: string) {
@@ -36,5 +36,20 @@ export async function openPostgres(
   // Without listeners, a dropped connection, idle or in use, would end the process.
   const noteLoss = (err: Error) => log.warn({ err }, 'database connection lost');
   pool.on('error', () => undefined).on('connect', client => client.on('error', noteLoss));
-  return { db: drizzle({ client: pool, ...DRIZZLE_OPTIONS }), close: () => pool.end() };
+
+  // Drizzle's own pooled transaction never returns a connection that dies at BEGIN. Keeping one
+  // handle for each connection also lets transactions reuse their prepared statements.
+  const handles = new WeakMap<pg.PoolClient, Db>();
+  async function transaction<Result>(job: (db: Db) => Promise<Result>) {
+    const client = await pool.connect();
+    const db = handles.get(client) ?? drizzle({ client, ...DRIZZLE_OPTIONS });
+    handles.set(client, db);
+    return db.transaction(() => job(db)).finally(() => client.release());
+  }
+
+  return {
+    db: drizzle({ client: pool, ...DRIZZLE_OPTIONS }),
+    transaction,
+    close: () => pool.end(),
+  };
 }

@@ -9,6 +9,7 @@ import Fastify, {
   LogController,
 } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Redis } from 'ioredis';
 
 import packageInfo from '../../../../package.json' with { type: 'json' };
 import { Refusal } from '../refusal';
@@ -28,12 +29,25 @@ function sendProblem(fault: unknown, _request: unknown, reply: FastifyReply) {
   void reply.code(status).send(problem);
 }
 
+interface Surroundings {
+  /** The proxies whose X-Forwarded-For is believed. */
+  trustProxy?: string[];
+  /** Where instances count requests together. */
+  redis?: Redis;
+}
+
 /** Fastify with what every route shares: limits, headers, the error shape and OpenAPI. */
-export async function createApp(log: FastifyBaseLogger): Promise<FastifyInstance> {
+export async function createApp(
+  log: FastifyBaseLogger,
+  { trustProxy, redis }: Surroundings,
+): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: log.level !== 'debug' }),
     bodyLimit: BODY_BYTES,
+    trustProxy,
+    // Fastify's own answer while closing is not in our error shape.
+    return503OnClosing: false,
     frameworkErrors: sendProblem,
   });
   dropLingeringOnClose(app);
@@ -66,6 +80,7 @@ export async function createApp(log: FastifyBaseLogger): Promise<FastifyInstance
     },
   });
   await app.register(rateLimit, {
+    redis,
     hook: 'preParsing',
     timeWindow: '1 minute',
     keyGenerator: ({ method, bearer, ip }) => `${kindOf(method)}:${bearer?.viewerId ?? ip}`,

@@ -2,6 +2,7 @@ import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
 import { ZodError } from 'zod';
 
+import { isOutage } from '../outage';
 import { Refusal } from '../refusal';
 
 function invalid(issues: { field: string; message?: string }[]): Refusal {
@@ -35,5 +36,7 @@ export function problemFor(fault: unknown, log: Pick<Logger, 'error'>): Refusal 
     return new Refusal('invalid', 'The request could not be read. Check its address and its JSON.');
   }
   log.error({ err: fault }, 'request failed');
+  if (isOutage(fault))
+    return new Refusal('unavailable', 'The server is busy or restarting. Try again in a moment.');
   return new Refusal('server_fault', 'Something went wrong on the server. Try again.');
 }
