@@ -6,7 +6,9 @@ import packageInfo from '../../package.json' with { type: 'json' };
 import { operatorResetLink } from './accounts/resetLinkCommand';
 import { issueClaimLink } from './curation/claim';
 import { createDemo, DEMO_SIGN_INS } from './demo/community';
-import { createServer } from './main';
+import { createServer, MIGRATIONS } from './main';
+import { backUp } from './operations/backup';
+import { restore } from './operations/restore';
 import { SetupError } from './platform/refusal';
 import { readSettings } from './platform/settings';
 
@@ -50,6 +52,22 @@ program
   .description('print a single-use link with which a member chooses a new password')
   .argument('<email>', 'the member’s e-mail address')
   .action(resetLink);
+program
+  .command('backup')
+  .description('write all the community’s data to a new file')
+  .argument('<file>', 'such as community.jsonl.gz')
+  .action(async (file: string) => {
+    console.log(
+      `Saved ${await backUp(readSettings(process.env), MIGRATIONS, file)} rows to ${file}.`,
+    );
+  });
+program
+  .command('restore')
+  .description('load a backup into an empty database, embedded or PostgreSQL')
+  .argument('<file>', 'a file that the backup command wrote')
+  .action(async (file: string) => {
+    console.log(`Restored ${await restore(readSettings(process.env), MIGRATIONS, file)} rows.`);
+  });
 
 try {
   await program.parseAsync();

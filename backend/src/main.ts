@@ -17,8 +17,8 @@ import { mountSafety } from './safety/api';
 import { mountUpdates } from './updates/api';
 import { isPremium } from './entitlements/application';
 import { type Clock, systemClock } from './platform/clock';
-import { openInMemory, openOnDisk } from './platform/database/embedded';
-import { openPostgres } from './platform/database/postgres';
+import { openInMemory } from './platform/database/embedded';
+import { openDatabase } from './platform/database/open';
 import { serveSites } from './platform/http/sites';
 import { createLog } from './platform/log';
 import { createPlatform, type Platform } from './platform/platform';
@@ -46,6 +46,8 @@ const CONTEXTS = [
 // This file and the bundle built from it stand at the same depth.
 const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
+export const MIGRATIONS = folder('../migrations');
+
 interface Choices {
   clock?: Clock;
   /** A throw-away database, whatever the settings name. */
@@ -58,12 +60,9 @@ export async function createServer(
   { clock = systemClock, inMemory }: Choices = {},
 ): Promise<Platform> {
   const log = createLog(settings.LOG_LEVEL);
-  const migrations = folder('../migrations');
   const database = await (inMemory
-    ? openInMemory(migrations)
-    : settings.DATABASE_URL
-      ? openPostgres(settings.DATABASE_URL, migrations, log)
-      : openOnDisk(settings.DATA_DIR, migrations));
+    ? openInMemory(MIGRATIONS)
+    : openDatabase(settings, MIGRATIONS, log));
 
   const platform = await createPlatform({ settings, database, clock, log, isPremium });
   for (const mount of CONTEXTS) mount(platform);

@@ -1,6 +1,7 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { attempt } from 'es-toolkit';
 import locks from 'fs-native-extensions';
 
 import { SetupError } from '../refusal';
@@ -12,8 +13,12 @@ export class FolderInUse extends SetupError {}
  * system's, so it ends with its process, however that ends. Returns the function that releases it.
  */
 export function lockFolder(folder: string): () => void {
-  mkdirSync(folder, { recursive: true, mode: 0o700 });
-  const file = openSync(join(folder, 'lock'), 'a+');
+  const [fault, file] = attempt<number, Error>(() => {
+    mkdirSync(folder, { recursive: true, mode: 0o700 });
+    return openSync(join(folder, 'lock'), 'a+');
+  });
+  if (fault)
+    throw new SetupError(`DATA_DIR must be a folder that can be written to. ${fault.message}`);
   if (locks.tryLock(file)) return () => closeSync(file);
 
   closeSync(file);
