@@ -10,9 +10,9 @@ const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
  * The command in a process of its own, on a free port, for the length of one test. `listening()`
  * resolves to its address, and `ended` to its exit code.
  */
-export function spawnServer(variables) {
+export function spawnServer(variables, command = ['--import', 'tsx', CLI]) {
   const { PATH, SystemRoot } = process.env;
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI], {
+  const child = spawn(process.execPath, command, {
     env: { PATH, SystemRoot, PORT: '0', ...variables },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
