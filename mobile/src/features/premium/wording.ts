@@ -1,4 +1,4 @@
-import { DRAFTS_PER_DAY, REQUESTS_PER_WEEK } from '@intro-network/contracts/limits';
+import { DRAFTS_PER_DAY } from '@intro-network/contracts/limits';
 import type { DrafterKind, Entitlement, Plan } from '@intro-network/contracts/premium';
 import { format } from 'date-fns/format';
 
@@ -7,21 +7,21 @@ const money = (cents: number, currency: string) =>
 const dayOf = (at: string) => format(at, 'd MMMM yyyy');
 
 const DRAFTERS: Record<DrafterKind, string> = {
-  builtIn: 'Here they come from built-in rules, not a language model.',
-  model: 'Here they come from this community’s own language model.',
+  builtIn: 'Written by built-in rules, not a language model.',
+  model: 'Written by this community’s own language model.',
 };
 
 export const WORDS = {
   title: 'Premium',
-  lead: 'More ways to reach the people who can help.',
+  lead: 'Reach the people who can help.',
   benefits: {
-    drafts: 'Drafts and tighter signals',
+    drafts: 'Draft messages, refine signals',
     draftsDetail: (drafter?: DrafterKind) =>
       `Up to ${DRAFTS_PER_DAY} a day. ${drafter ? DRAFTERS[drafter] : ''}`.trim(),
     viewers: 'See who viewed your profile',
     directory: 'Be listed first in the Directory',
     events: 'Submit events for the community',
-    requests: `Send more than ${REQUESTS_PER_WEEK} requests a week`,
+    requests: 'No weekly limit on requests',
   },
 
   choosePlan: 'Choose a plan',
