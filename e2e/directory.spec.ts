@@ -70,11 +70,13 @@ test('a profile offers the actions of each relationship, as it changes', async (
   await expect(button(page, /^(Message|I can help)/)).toHaveCount(0);
   await expect(text(page, 'A new job')).toHaveCount(0);
 
-  const request = await ben.post('/requests', { toId: ana.id, message: 'We met at the fair.' });
+  await ben.post('/requests', { toId: ana.id, message: 'We met at the fair.' });
   await expect(text(page, 'We met at the fair.')).toBeVisible();
-  await expect(button(page, 'Answer request')).toBeVisible();
+  await button(page, 'Answer request').click();
+  await button(page, 'Accept').click();
+  await expect(page).toHaveURL(/\/messages\//);
 
-  await ana.post(`/requests/${request.id}/accept`);
+  await page.goto(`/members/${ben.id}`);
   await expect(button(page, 'Message', { exact: true })).toBeVisible();
   await expect(button(page, 'Introduce to…')).toBeVisible();
   await expect(button(page, 'I know someone')).toHaveCount(3);

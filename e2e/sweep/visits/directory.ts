@@ -3,7 +3,7 @@ import { field } from '../../support/test';
 export const visits = {
   'Directory: searching': {
     async act(page) {
-      await field(page, 'Search names and signals').fill('manufact');
+      await field(page, 'Search names and signals').fill('wolfe');
       await page.getByTestId('marked').first().waitFor();
     },
   },

@@ -1,7 +1,6 @@
 import type { MemberProfile } from '@intro-network/contracts/directory';
 import { useNavigation } from '@react-navigation/native';
 
-import { openTab } from '@core/routes';
 import { Button } from '@shared/kit/Button';
 import { Card, Row, Stack } from '@shared/kit/Layout';
 import { Mark } from '@shared/kit/Notice';
@@ -10,7 +9,9 @@ import { Words } from '@shared/kit/Words';
 import { WORDS } from '../wording';
 
 function PendingRequest({ member: { request, relationship } }: { member: MemberProfile }) {
+  const navigation = useNavigation();
   const received = relationship === 'requestReceived';
+  if (!request) return null;
   return (
     <Card>
       <Mark
@@ -18,11 +19,11 @@ function PendingRequest({ member: { request, relationship } }: { member: MemberP
         tone="quiet"
         label={received ? WORDS.requestReceived : WORDS.requestSent}
       />
-      {request?.message ? <Words>{request.message}</Words> : null}
+      {request.message ? <Words>{request.message}</Words> : null}
       <Button
         kind={received ? 'primary' : 'secondary'}
         label={received ? WORDS.answerRequest : WORDS.seeRequest}
-        onPress={() => openTab('Intros')}
+        onPress={() => navigation.navigate('Request', { id: request.id })}
       />
     </Card>
   );
