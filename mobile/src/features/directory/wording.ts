@@ -5,8 +5,7 @@ import { isolate } from '@shared/kit/direction';
 export const WORDS = {
   title: 'Directory',
   search: 'Search names and signals',
-  lookIn: 'Look in',
-  everything: 'Everything',
+  filters: 'Filters',
   sections: {
     premium: 'Premium members',
     standard: 'Members',

@@ -1,6 +1,6 @@
 import { SIGNAL_KINDS, SIGNAL_LABELS } from '@intro-network/contracts/signals';
 
-import { Chip, Choices } from '@shared/kit/Choices';
+import { Chip } from '@shared/kit/Choices';
 import { Row, Stack } from '@shared/kit/Layout';
 import { SearchField } from '@shared/kit/SearchField';
 import { COMMON } from '@shared/wording';
@@ -8,26 +8,28 @@ import { COMMON } from '@shared/wording';
 import type { useNarrowing } from '../hooks/useNarrowing';
 import { WORDS } from '../wording';
 
-const PLACES = [
-  { value: undefined, label: WORDS.everything },
-  ...SIGNAL_KINDS.map(kind => ({ value: kind, label: SIGNAL_LABELS[kind] })),
-];
-
+/** The filters share one row, so that the first results stay in sight above the keyboard. */
 export function DirectoryFilters({ controls }: { controls: ReturnType<typeof useNarrowing> }) {
-  const { narrowing, field, kind, setKind, setAvailable } = controls;
+  const { narrowing, field, kind: chosen, setKind, setAvailable } = controls;
   return (
     <Stack>
       <SearchField label={WORDS.search} {...field} />
-      <Row>
+      <Row role="group" aria-label={WORDS.filters}>
         <Chip
           label={COMMON.availableNow}
           chosen={narrowing.available}
           onPress={() => setAvailable(!narrowing.available)}
         />
+        {field.value !== '' &&
+          SIGNAL_KINDS.map(kind => (
+            <Chip
+              key={kind}
+              label={SIGNAL_LABELS[kind]}
+              chosen={kind === chosen}
+              onPress={() => setKind(kind === chosen ? undefined : kind)}
+            />
+          ))}
       </Row>
-      {field.value !== '' && (
-        <Choices label={WORDS.lookIn} options={PLACES} value={kind} onChange={setKind} />
-      )}
     </Stack>
   );
 }
