@@ -52,8 +52,8 @@ export const CARD = {
   about: (label: string, subject: string) => `${label}: ${subject}`,
   answerUnsent: 'Your answer is on its way',
 
-  wantsToConnect: 'Wants to connect',
-  invitedYou: 'Invited you, and wants to connect',
+  theyAsked: 'Asked to connect',
+  invitedYou: 'Invited you, and asked to connect',
   youAsked: 'You asked to connect',
   requestFrom: (sender: Named) => `Request from ${named(sender)}`,
   requestTo: (recipient: Named) => `Request to ${named(recipient)}`,
@@ -160,7 +160,7 @@ export const MAKE = {
     `${named(author)} ${SIGNAL_LEADS[kind]}: “${text}”`,
   notQuoted: (author: Named) =>
     `${named(author)} shares this signal with connections only, so it is not quoted.`,
-  useNote: (asker: Named) => `Use ${named(asker)}’s note`,
+  passOnNote: (asker: Named) => `Use ${named(asker)}’s note`,
   send: 'Send intro',
   sent: (one: Named, other: Named) => `Intro sent to ${both(one, other)}.`,
 };

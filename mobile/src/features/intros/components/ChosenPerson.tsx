@@ -3,7 +3,8 @@ import type { PropsWithChildren } from 'react';
 
 import { Button } from '@shared/kit/Button';
 import { Card, Row, Stack } from '@shared/kit/Layout';
-import { MemberHeader } from '@shared/members/MemberHeader';
+import { Words } from '@shared/kit/Words';
+import { Face } from '@shared/members/Face';
 
 import { MAKE } from '../wording';
 
@@ -13,10 +14,11 @@ export function ChosenPerson({
   children,
 }: PropsWithChildren<{ member: MemberCard; onChange: () => void }>) {
   return (
-    <Card>
-      <Row overflow="stack" top>
+    <Card gap="sm">
+      <Row overflow="stack" gap="md">
+        <Face member={member} />
         <Stack grow>
-          <MemberHeader member={member} />
+          <Words strong>{member.name}</Words>
         </Stack>
         <Button
           kind="plain"

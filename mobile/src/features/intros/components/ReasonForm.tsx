@@ -52,7 +52,7 @@ export function ReasonForm({ pair, initial = '', note, submit }: Props) {
       {note && isBlank && (
         <Button
           kind="secondary"
-          label={MAKE.useNote(first)}
+          label={MAKE.passOnNote(first)}
           onPress={() => {
             form.setValue('reason', note);
             form.setFocus('reason');

@@ -14,7 +14,7 @@ export function RequestCard({
   onAccept: () => unknown;
 }) {
   const { status, incoming, fromInvite, member } = request;
-  const theirLead = fromInvite ? CARD.invitedYou : CARD.wantsToConnect;
+  const theirLead = fromInvite ? CARD.invitedYou : CARD.theyAsked;
 
   function body() {
     if (status === 'accepted') return <NowConnected item={request} />;
