@@ -7,10 +7,10 @@ const who = (name: string | undefined) => (name ? isolate(name) : 'this member')
 
 export const WORDS = {
   sheetTitle: 'Safety',
-  sheetLead: (name?: string) => `We do not notify ${who(name)} of any of these.`,
+  sheetLead: (name?: string) => `We will not tell ${who(name)}.`,
 
   disconnect: 'Disconnect',
-  disconnectDetail: 'End the connection. Either of you can ask again.',
+  disconnectDetail: 'You can connect again later.',
   disconnectQuestion: (name?: string) => `Disconnect from ${who(name)}?`,
   disconnectEffect:
     'Your conversation becomes read-only, and neither of you will see signals meant for connections. Your notes stay.',
@@ -18,7 +18,7 @@ export const WORDS = {
   disconnected: (name?: string) => `Disconnected from ${who(name)}.`,
 
   block: 'Block',
-  blockDetail: 'Hide each of you from the other.',
+  blockDetail: 'Hide from each other.',
   blockQuestion: (name?: string) => `Block ${who(name)}?`,
   blockEffect:
     'You will not see or be able to contact each other. Any connection, request or intro between you ends. You can unblock from your profile.',
@@ -26,7 +26,7 @@ export const WORDS = {
   blocked: (name?: string) => `Blocked ${who(name)}.`,
 
   report: 'Report',
-  reportDetail: 'Tell the curators about a problem.',
+  reportDetail: 'Tell the curators.',
   reportTitle: (name?: string) => `Report ${who(name)}`,
   reportMessageTitle: 'Report a message',
   reportLead:

@@ -11,7 +11,7 @@ export const WORDS = {
 
   membership: 'Membership',
   premium: 'Premium',
-  premiumOffer: 'AI drafts, who viewed you, and more',
+  premiumOffer: 'AI drafts, viewers and more',
   premiumUntil: (at: string) => `Active until ${format(at, 'd MMM yyyy')}`,
   viewers: 'Who viewed you',
   restore: 'Restore purchases',
@@ -40,7 +40,7 @@ export const WORDS = {
   exportFile: 'intro-network-data.json',
 
   deleteTitle: 'Delete account',
-  deleteLead: 'This happens at once and cannot be undone.',
+  deleteLead: 'This cannot be undone.',
   effects: [
     {
       icon: 'trash-outline',

@@ -43,7 +43,8 @@ export function DeletionScreen() {
           </Stack>
         ))}
         <Button
-          kind="secondary"
+          kind="plain"
+          icon="download-outline"
           compact
           label={WORDS.exportFirst}
           onPress={() => navigation.navigate('ExportData')}

@@ -14,6 +14,7 @@ import { MembershipRows } from '../components/MembershipRows';
 import { PreferenceRows } from '../components/PreferenceRows';
 import { useOwnDetails } from '../hooks/useOwnDetails';
 import { WORDS } from '../wording';
+import { useStyles } from './OwnProfileScreen.styles';
 
 export function OwnProfileScreen() {
   const navigation = useNavigation();
@@ -22,7 +23,7 @@ export function OwnProfileScreen() {
 
   return (
     <Screen>
-      <Stack centred>
+      <Stack centred style={useStyles().top}>
         <Face member={{ name: me.name, photoUrl }} size="large" />
         <Stack centred gap="xs">
           <Words variant="title" centred>
