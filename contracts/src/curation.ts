@@ -35,7 +35,7 @@ export type StandingQuery = z.infer<typeof standingQuery>;
 export const reportStatus = z.enum(['open', 'resolved', 'dismissed'], {
   error: 'The status must be "open", "resolved" or "dismissed".',
 });
-export type ReportStatus = z.infer<typeof reportStatus>;
+export type ReportProgress = z.infer<typeof reportStatus>;
 
 export const reportForReview = z.object({
   id: recordId,

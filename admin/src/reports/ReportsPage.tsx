@@ -1,7 +1,7 @@
 import {
   curationApi,
   type ReportForReview,
-  type ReportStatus,
+  type ReportProgress,
 } from '@intro-network/contracts/curation';
 
 import { call } from '../core/api';
@@ -23,7 +23,7 @@ const ABOUT = { member: 'Profile', signal: 'Signal', message: 'Message' };
 
 function Report({ report }: { report: ReportForReview }) {
   const { id, subject } = report;
-  const settle = (status: ReportStatus) => () =>
+  const settle = (status: ReportProgress) => () =>
     call(curationApi.settleReport, { params: { id }, body: { status } });
 
   return (

@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@intro-network/contracts/common';
-import type { ReportForReview, ReportStatus } from '@intro-network/contracts/curation';
+import type { ReportForReview, ReportProgress } from '@intro-network/contracts/curation';
 import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
@@ -20,7 +20,7 @@ const notAbout = (curatorId: string) => sql`${reports.subjectId} is distinct fro
 
 export async function listReports(
   { db, viewerId }: ReadingAs,
-  { status, cursor, limit }: PageQuery & { status: ReportStatus },
+  { status, cursor, limit }: PageQuery & { status: ReportProgress },
 ): Promise<Page<ReportForReview>> {
   const { older, order, keyOf } = newestFirst(cursor, reports.createdAt, reports.id);
   const rows = await db
@@ -53,7 +53,7 @@ export async function listReports(
   }));
 }
 
-export async function settleReport(work: WorkAs, id: string, status: ReportStatus) {
+export async function settleReport(work: WorkAs, id: string, status: ReportProgress) {
   const [report] = await work.db
     .select({ status: reports.status, subjectId: reports.subjectId })
     .from(reports)

@@ -62,12 +62,12 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
         </Stack>
       </Stack>
       <Stack>
-        <HowItWorks />
         <Button
           kind="secondary"
           label={WORDS.signUpTitle}
           onPress={() => navigation.navigate('SignUp', code ? { code } : undefined)}
         />
+        <HowItWorks />
         <FootLinks />
       </Stack>
     </Screen>

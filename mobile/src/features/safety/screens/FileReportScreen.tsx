@@ -8,11 +8,11 @@ import { Screen } from '@shared/kit/Screen';
 import { NothingHere } from '@shared/kit/States';
 import { SignalList } from '@shared/signals/SignalList';
 
-import { ReportForm } from '../components/ReportForm';
+import { ReasonForm } from '../components/ReasonForm';
 import { useSubject } from '../hooks/useSubject';
 import { WORDS } from '../wording';
 
-export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
+export function FileReportScreen({ route: { params } }: ScreenProps<'Report'>) {
   const subject = useSubject(params?.memberId);
   const messageId = recordId.safeParse(params?.messageId).data;
   const [kind, setKind] = useState(signalKind.safeParse(params?.signal).data);
@@ -20,7 +20,7 @@ export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
   if (messageId) {
     return (
       <Screen title={WORDS.reportMessageTitle} lead={WORDS.reportMessageLead}>
-        <ReportForm target={{ about: 'message', messageId }} subject={subject} />
+        <ReasonForm target={{ about: 'message', messageId }} subject={subject} />
       </Screen>
     );
   }
@@ -46,7 +46,7 @@ export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
         <Choices label={WORDS.about} options={options} value={kind} onChange={setKind} />
       )}
       {kind && <SignalList signals={{ [kind]: signals[kind] }} ageless />}
-      <ReportForm
+      <ReasonForm
         target={kind ? { about: 'signal', memberId, kind } : { about: 'member', memberId }}
         subject={subject}
       />

@@ -21,7 +21,7 @@ interface Props {
   subject: Subject | undefined;
 }
 
-export function ReportForm({ target, subject }: Props) {
+export function ReasonForm({ target, subject }: Props) {
   const [alsoBlock, setAlsoBlock] = useState(false);
   const form = useKeptForm({
     schema: reportReason,
