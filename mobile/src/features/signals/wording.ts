@@ -4,7 +4,7 @@ import { isolate } from '@shared/kit/direction';
 
 export const PROMPTS: Record<SignalKind, string> = {
   workingOn: 'What are you building at the moment?',
-  needNow: 'Who or what would move you forward this month?',
+  needNow: 'Who or what do you need most?',
   openTo: 'What are you glad to be asked for?',
 };
 
@@ -15,13 +15,13 @@ export const EXAMPLES: Record<SignalKind, string[]> = {
     'A podcast on how cities move',
   ],
   needNow: [
-    'A firmware engineer who has shipped LoRa',
-    'Three clinics to try our booking tool',
-    'An accountant who knows food businesses',
+    'An engineer who has shipped LoRa',
+    'Three clinics to try our app',
+    'An accountant who knows cafés',
   ],
   openTo: [
-    'Giving feedback on a first pitch deck',
-    'Advising on hardware supply chains',
+    'Reading a first pitch deck',
+    'Advising on supply chains',
     'Coffee with founders in Leeds',
   ],
 };
@@ -84,6 +84,7 @@ export const WORDS = {
   reading: 'Reading',
   readingName: 'Reading: text size and contrast',
   signOut: 'Sign out',
+  deleteAccount: 'Delete account',
   signOutQuestion: 'Sign out?',
   signOutWarning: 'What you have typed here will be removed from this device.',
 };

@@ -58,7 +58,7 @@ export function SignalList(props: Props) {
   const { colours } = useLook();
 
   return (
-    <Stack gap={compact ? 'sm' : 'md'}>
+    <Stack>
       {SIGNAL_KINDS.map(kind => {
         const signal = signals[kind];
         if (!signal?.text) return null;

@@ -1,13 +1,15 @@
 import { SIGNAL_KINDS } from '@intro-network/contracts/signals';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useDrafts } from '@core/storage/drafts';
 import { Button } from '@shared/kit/Button';
-import { Card, Row } from '@shared/kit/Layout';
+import { Row, RowGroup, Stack } from '@shared/kit/Layout';
 import { Mark, Notice } from '@shared/kit/Notice';
 import { Words } from '@shared/kit/Words';
 import { SignalList } from '@shared/signals/SignalList';
+import { SPACE } from '@theme/tokens';
 
 import { EDITOR_DRAFT, useClashingSaves, useOwnSignals } from '../services/saving';
 import { isEdited, type SignalDrafts } from '../services/signalDraft';
@@ -30,31 +32,35 @@ export function OwnSignalsCard({ children }: PropsWithChildren) {
   const openEditor = () => navigation.navigate('SignalEditor');
 
   return (
-    <Card role="region" aria-label={WORDS.title}>
-      <Row spread>
-        <Words variant="heading">{WORDS.title}</Words>
-        <Button
-          kind="plain"
+    <RowGroup>
+      <Stack gap="sm" inset role="region" aria-label={WORDS.title} style={styles.signals}>
+        <Row spread>
+          <Words variant="heading">{WORDS.title}</Words>
+          <Button
+            kind="plain"
+            compact
+            icon="create-outline"
+            label={WORDS.edit}
+            name={WORDS.editName}
+            onPress={openEditor}
+          />
+        </Row>
+        {clashing && (
+          <Notice tone="error" message={WORDS.clashNotice}>
+            <Button kind="secondary" compact label={WORDS.choose} onPress={openEditor} />
+          </Notice>
+        )}
+        {hasDraft && <Mark icon="pencil-outline" tone="quiet" label={WORDS.unsaved} />}
+        <SignalList
           compact
-          icon="create-outline"
-          label={WORDS.edit}
-          name={WORDS.editName}
-          onPress={openEditor}
+          signals={signals}
+          onPress={kind => navigation.navigate('SignalEditor', { kind })}
+          below={(kind, signal) => <SignalUpkeep kind={kind} signal={signal} />}
         />
-      </Row>
-      {clashing && (
-        <Notice tone="error" message={WORDS.clashNotice}>
-          <Button kind="secondary" compact label={WORDS.choose} onPress={openEditor} />
-        </Notice>
-      )}
-      {hasDraft && <Mark icon="pencil-outline" tone="quiet" label={WORDS.unsaved} />}
-      <SignalList
-        compact
-        signals={signals}
-        onPress={kind => navigation.navigate('SignalEditor', { kind })}
-        below={(kind, signal) => <SignalUpkeep kind={kind} signal={signal} />}
-      />
+      </Stack>
       {children}
-    </Card>
+    </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({ signals: { paddingBottom: SPACE.lg, paddingTop: SPACE.sm } });

@@ -1,5 +1,5 @@
 import type { SignalKind } from '@intro-network/contracts/signals';
-import { useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 
 import { Icon } from '@shared/kit/Icon';
 import { Row, Stack } from '@shared/kit/Layout';
@@ -8,21 +8,30 @@ import { Words } from '@shared/kit/Words';
 
 import { EXAMPLES, WORDS } from '../wording';
 
-export function SignalExamples({ kind, openAtFirst }: { kind: SignalKind; openAtFirst: boolean }) {
+interface Props extends PropsWithChildren {
+  kind: SignalKind;
+  openAtFirst: boolean;
+}
+
+/** A few well-written signals, behind a button. Children share that button's row. */
+export function SignalExamples({ kind, openAtFirst, children }: Props) {
   const [open, setOpen] = useState(openAtFirst);
   return (
-    <Stack gap="none">
-      <Tappable
-        aria-expanded={open}
-        aria-label={WORDS.about(WORDS.examples, kind)}
-        onPress={() => setOpen(!open)}>
-        <Row gap="xs">
-          <Words variant="label" tone="action" strong>
-            {WORDS.examples}
-          </Words>
-          <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="action" size={16} />
-        </Row>
-      </Tappable>
+    <Stack gap="xs">
+      <Row spread top>
+        {children}
+        <Tappable
+          aria-expanded={open}
+          aria-label={WORDS.about(WORDS.examples, kind)}
+          onPress={() => setOpen(!open)}>
+          <Row gap="xs">
+            <Words variant="label" tone="action" strong>
+              {WORDS.examples}
+            </Words>
+            <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="action" size={16} />
+          </Row>
+        </Tappable>
+      </Row>
       {open &&
         EXAMPLES[kind].map(example => (
           <Words key={example} variant="label" tone="quiet">

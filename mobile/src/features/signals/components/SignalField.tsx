@@ -1,6 +1,6 @@
 import { TEXT_LIMITS } from '@intro-network/contracts/limits';
 import { audience, SIGNAL_LABELS, type SignalKind } from '@intro-network/contracts/signals';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { type FieldError, useController } from 'react-hook-form';
 
 import { Chip, Choices } from '@shared/kit/Choices';
@@ -47,6 +47,10 @@ export function SignalField({ kind, autoFocus, prompt = PROMPTS[kind], fixable }
     if (standing === 'behind') onChange(draftOf(saved));
   }, [standing, saved, onChange]);
 
+  // A field that opens focused starts with its caret after the text.
+  const [caret, setCaret] = useState(autoFocus ? draft.text.length : undefined);
+  useEffect(() => setCaret(undefined), []);
+
   return (
     <Card role="group" aria-label={SIGNAL_LABELS[kind]}>
       <Stack gap="xs">
@@ -59,6 +63,7 @@ export function SignalField({ kind, autoFocus, prompt = PROMPTS[kind], fixable }
           lines={2}
           limit={TEXT_LIMITS.signal}
           autoFocus={autoFocus}
+          selection={caret ? { start: caret, end: caret } : undefined}
           enterKeyHint="done"
           value={draft.text}
           error={fault?.text?.message}
@@ -91,8 +96,9 @@ export function SignalField({ kind, autoFocus, prompt = PROMPTS[kind], fixable }
           </Words>
         </Row>
       )}
-      <SignalExamples kind={kind} openAtFirst={draft.text === ''} />
-      <RefineButton kind={kind} text={draft.text} onText={text => change({ text })} />
+      <SignalExamples kind={kind} openAtFirst={draft.text === ''}>
+        <RefineButton kind={kind} text={draft.text} onText={text => change({ text })} />
+      </SignalExamples>
     </Card>
   );
 }

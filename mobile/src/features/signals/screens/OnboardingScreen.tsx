@@ -7,7 +7,7 @@ import { endSession } from '@core/session/signingIn';
 import { FormProblem, FormText } from '@shared/forms/FormParts';
 import { Button } from '@shared/kit/Button';
 import { confirm } from '@shared/kit/confirm';
-import { Section, Stack } from '@shared/kit/Layout';
+import { Row, Section, Stack } from '@shared/kit/Layout';
 import { Screen } from '@shared/kit/Screen';
 import { Words } from '@shared/kit/Words';
 import { PhotoField } from '@shared/members/PhotoField';
@@ -71,7 +71,15 @@ export function OnboardingScreen() {
           <FormProblem form={form} />
           <Button label={WORDS.finish} onPress={finish} />
           <ProfilePreview />
-          <Button kind="plain" label={WORDS.signOut} onPress={signOut} />
+          <Row gap="none" spread>
+            <Button kind="plain" compact label={WORDS.signOut} onPress={signOut} />
+            <Button
+              kind="plain"
+              compact
+              label={WORDS.deleteAccount}
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </Row>
         </Stack>
       </Screen>
     </FormProvider>
