@@ -1,7 +1,9 @@
-import { leaveScreen } from '@core/routes';
+import { useState } from 'react';
 
 import { NextNeed } from '../components/NextNeed';
+import { ThanksPicker } from '../components/ThanksPicker';
 
 export function NeedMetScreen() {
-  return <NextNeed onSaved={leaveScreen} />;
+  const [met, setMet] = useState<string>();
+  return met === undefined ? <NextNeed onSaved={setMet} /> : <ThanksPicker met={met} />;
 }
