@@ -161,9 +161,11 @@ test('saves show at once offline, outlast a restart, and survive a lost reply', 
   await page.reload();
   await expect(ownCard(page)).toContainText('🏳️‍🌈'.repeat(140));
   await page.unrouteAll();
+  await page.reload();
   await expect
     .poll(() => signalsOf(ana))
     .toMatchObject({ needNow: { text: '🏳️‍🌈'.repeat(140), version: 3 }, openTo: { text: 'Tea' } });
+  await expect(ownCard(page)).toContainText('Tea');
   await expect(text(page, /Will send|not sent/)).toHaveCount(0);
 });
 

@@ -1,6 +1,6 @@
 import type { MemberCard } from '@intro-network/contracts/members';
 import { SIGNAL_KINDS, type SignalSet } from '@intro-network/contracts/signals';
-import { isPlainObject, mapValues } from 'es-toolkit';
+import { isPlainObject, mapValues, pick } from 'es-toolkit';
 
 /** A member's card names its member by `id`, and a feed row by `author`. */
 interface Holder {
@@ -12,24 +12,26 @@ interface Holder {
 /** What the server says now of each member asked about. A hidden member has no card. */
 export type CurrentCards = ReadonlyMap<string, MemberCard | undefined>;
 
+const AUTHOR_DETAILS = ['name', 'headline', 'photoUrl', 'availableUntil'] as const;
+
 const ownerOf = ({ id, author }: Holder) => author?.id ?? id;
 
-/** A copy of any reply, with new signals wherever it holds some. */
-function replaceSignals(data: unknown, replace: (holder: Holder) => SignalSet): unknown {
-  if (Array.isArray(data)) return data.map(item => replaceSignals(item, replace));
+/** A copy of any reply, with everything in it that holds signals replaced. */
+function replaceHolders(data: unknown, replace: (holder: Holder) => Holder): unknown {
+  if (Array.isArray(data)) return data.map(item => replaceHolders(item, replace));
   if (!isPlainObject(data)) return data;
-  const holdsSignals = typeof data.id === 'string' && isPlainObject(data.signals);
-  return mapValues(data, (value, key) =>
-    holdsSignals && key === 'signals' ? replace(data as Holder) : replaceSignals(value, replace),
-  );
+  const copy: unknown = mapValues(data, value => replaceHolders(value, replace));
+  return typeof data.id === 'string' && isPlainObject(data.signals)
+    ? replace(copy as Holder)
+    : copy;
 }
 
 /** Everyone whose signals stand anywhere in this data. */
 export function ownersIn(data: unknown): Set<string> {
   const owners = new Set<string>();
-  replaceSignals(data, holder => {
+  replaceHolders(data, holder => {
     owners.add(ownerOf(holder));
-    return holder.signals;
+    return holder;
   });
   return owners;
 }
@@ -48,10 +50,15 @@ function rowSignals(cached: SignalSet, card: MemberCard | undefined, onScreen: b
 
 /** The same data, holding only what the viewer may see now. */
 export function withCurrentSignals(data: unknown, cards: CurrentCards, onScreen: boolean) {
-  return replaceSignals(data, holder => {
-    const owner = ownerOf(holder);
-    if (!cards.has(owner)) return holder.signals;
-    const card = cards.get(owner);
-    return holder.author ? rowSignals(holder.signals, card, onScreen) : (card?.signals ?? {});
+  return replaceHolders(data, holder => {
+    const { author, signals } = holder;
+    if (!cards.has(ownerOf(holder))) return holder;
+    const card = cards.get(ownerOf(holder));
+    if (!author) return { ...holder, signals: card?.signals ?? {} };
+    return {
+      ...holder,
+      author: { ...author, ...(card && pick(card, AUTHOR_DETAILS)) },
+      signals: rowSignals(signals, card, onScreen),
+    };
   });
 }

@@ -14,7 +14,7 @@ import { PhotoField } from '@shared/members/PhotoField';
 
 import { ProfilePreview } from '../components/ProfilePreview';
 import { SignalField } from '../components/SignalField';
-import { useOnboarding } from '../hooks/useOnboarding';
+import { useFirstProfile } from '../hooks/useFirstProfile';
 import { WORDS } from '../wording';
 
 async function signOut() {
@@ -22,9 +22,9 @@ async function signOut() {
   if (await confirm({ ...question, action: WORDS.signOut })) endSession();
 }
 
-export function OnboardingScreen() {
+export function FirstProfileScreen() {
   const navigation = useNavigation();
-  const { form, finish } = useOnboarding();
+  const { form, finish } = useFirstProfile();
   const reading = (
     <Button
       kind="plain"

@@ -6,7 +6,7 @@ import { useKeptForm } from '@shared/forms/useKeptForm';
 
 import { draftsOf, editsOf, signalDrafts } from '../services/signalDraft';
 
-export function useOnboarding() {
+export function useFirstProfile() {
   const { name, headline, signals } = useMe();
   const form = useKeptForm({
     schema: profileDetails.extend(signalDrafts(signals).shape),
