@@ -2,7 +2,7 @@ import type { MemberCard } from '@intro-network/contracts/members';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { leaveScreen } from '@core/routes';
-import { keepDraft, readDraft } from '@core/storage/drafts';
+import { addToThreadDraft } from '@core/storage/threadDraft';
 import { Button } from '@shared/kit/Button';
 import { ConnectionPicker } from '@shared/members/ConnectionPicker';
 
@@ -13,8 +13,7 @@ export function ThanksPicker({ met }: { met: string }) {
   const navigation = useNavigation();
 
   function thank({ id }: MemberCard) {
-    const key = `thread:${id}`;
-    keepDraft(key, [readDraft(key), WORDS.thanks(met)].filter(Boolean).join('\n\n'));
+    addToThreadDraft(id, WORDS.thanks(met));
     navigation.dispatch(StackActions.replace('Thread', { id }));
   }
 
