@@ -182,6 +182,7 @@ test('an edit on another device is never lost without a choice', async ({ commun
 
   await button(ownCard(page), 'Choose which to keep').click();
   await expect(field(page, NEED)).toHaveValue('From the phone');
+  await expect(field(page, NEED)).toBeFocused();
   await expect(page.getByRole('group', { name: NEED })).toContainText('From the laptop');
   await button(page, 'Save signals').click();
   await expect(text(page, 'Choose which to keep first.')).toBeVisible();

@@ -40,8 +40,7 @@ export const WORDS = {
   about: (words: string, kind: SignalKind) => `${words}: ${SIGNAL_LABELS[kind]}`,
   audience: (kind: SignalKind) => `Who sees “${SIGNAL_LABELS[kind]}”`,
   smallFix: 'Small fix',
-  smallFixOn: 'It keeps its date, and is not shown as new.',
-  smallFixOff: 'Your connections will see this as a new update.',
+  smallFixHint: 'For a correction. It is not shown as new.',
 
   preview: 'Preview',
   previewAs: 'Seen by',
@@ -50,11 +49,11 @@ export const WORDS = {
   nothingShown: 'They see none of your signals.',
   noName: 'Your name',
 
-  clash: 'This was changed on another device. Choose which to keep.',
+  clash: 'This was also changed elsewhere. Choose which to keep.',
   clashNotice: 'Your signals were also changed on another device.',
   chooseFirst: 'Choose which to keep first.',
   choose: 'Choose which to keep',
-  theirs: (audience: string) => `On the other device (${audience}):`,
+  theirs: (audience: string) => `Saved elsewhere (${audience}):`,
   keepTheirs: 'Keep that one',
   keepMine: 'Keep mine',
 

@@ -17,7 +17,7 @@ interface Props extends PropsWithChildren {
 export function SignalExamples({ kind, openAtFirst, children }: Props) {
   const [open, setOpen] = useState(openAtFirst);
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Row spread top>
         {children}
         <Tappable

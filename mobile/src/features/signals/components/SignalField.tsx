@@ -92,7 +92,7 @@ export function SignalField({ kind, autoFocus, prompt = PROMPTS[kind], fixable }
             onPress={() => change({ smallFix: !draft.smallFix })}
           />
           <Words variant="label" tone="quiet">
-            {draft.smallFix ? WORDS.smallFixOn : WORDS.smallFixOff}
+            {WORDS.smallFixHint}
           </Words>
         </Row>
       )}

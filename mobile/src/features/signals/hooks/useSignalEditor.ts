@@ -22,15 +22,17 @@ export function useSignalEditor() {
 
   // A save that clashed returns to the fields, where the member chooses between the texts.
   const clashing = useClashingSaves();
-  const { getValues, setValue } = form;
+  const { getValues, setValue, setFocus } = form;
   useEffect(() => {
     const edits = clashing.map(({ input }) => input.body).reduce(joinEdits, {});
     for (const kind of SIGNAL_KINDS) {
       const edit = edits[kind];
       if (edit?.version !== undefined) setValue(kind, reopen(getValues(kind), edit, saved[kind]));
     }
+    const first = SIGNAL_KINDS.find(kind => clashing[0]?.problem.fields?.[`${kind}.text`]);
+    if (first) setFocus(first);
     for (const { key } of clashing) discardRefused(key);
-  }, [clashing, saved, getValues, setValue]);
+  }, [clashing, saved, getValues, setValue, setFocus]);
 
   const save = form.submit(drafts => {
     saveSignals(editsOf(drafts, saved));

@@ -11,6 +11,7 @@ import { Row, Section, Stack } from '@shared/kit/Layout';
 import { Screen } from '@shared/kit/Screen';
 import { Words } from '@shared/kit/Words';
 import { PhotoField } from '@shared/members/PhotoField';
+import { useLook } from '@theme/look';
 
 import { ProfilePreview } from '../components/ProfilePreview';
 import { SignalField } from '../components/SignalField';
@@ -25,11 +26,12 @@ async function signOut() {
 export function FirstProfileScreen() {
   const navigation = useNavigation();
   const { form, finish } = useFirstProfile();
+  const { stacked } = useLook();
   const reading = (
     <Button
       kind="plain"
       compact
-      icon="text-outline"
+      icon={stacked ? undefined : 'text-outline'}
       label={WORDS.reading}
       name={WORDS.readingName}
       onPress={() => navigation.navigate('Reading')}
