@@ -1,9 +1,12 @@
 import type { Feature } from '@core/routes';
-import { Unbuilt } from '@shared/Unbuilt';
 
+import { CaughtUpKeeper, useHasUnseen } from './hooks/useCaughtUp';
 import type { homeRoutes } from './routes';
 import { HomeScreen } from './screens/HomeScreen';
+import { MutedScreen } from './screens/MutedScreen';
 
 export const homeFeature: Feature<typeof homeRoutes> = {
-  screens: { Home: HomeScreen, Muted: Unbuilt },
+  screens: { Home: HomeScreen, Muted: MutedScreen },
+  useDot: useHasUnseen,
+  Background: CaughtUpKeeper,
 };

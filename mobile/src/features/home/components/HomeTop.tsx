@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { NetworkingSwitch } from '@features/availability/components/NetworkingSwitch';
 import { AwaitingAnswer } from '@features/intros/components/AwaitingAnswer';
@@ -10,9 +11,11 @@ import { RowGroup, Stack } from '@shared/kit/Layout';
 import { ScreenTitle } from '@shared/kit/Screen';
 
 import { WORDS } from '../wording';
+import { useStyles } from './Feed.styles';
 
 /** Everything on Home above the feed. */
-export function HomeTop() {
+export const HomeTop = memo(function HomeTop() {
+  const styles = useStyles();
   const navigation = useNavigation();
   const actions = (
     <>
@@ -33,7 +36,7 @@ export function HomeTop() {
     </>
   );
   return (
-    <Stack gap="xl">
+    <Stack gap="xl" inset style={styles.top}>
       <Stack gap="sm">
         <ScreenTitle title={WORDS.title} actions={actions} />
         <OwnSignalsCard>
@@ -47,4 +50,4 @@ export function HomeTop() {
       </RowGroup>
     </Stack>
   );
-}
+});

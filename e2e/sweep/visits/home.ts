@@ -1,0 +1,18 @@
+import { scrollUntil } from '../../support/feed';
+import { button } from '../../support/test';
+
+const reachEntry = page => scrollUntil(page, button(page, /^More: Friend/));
+
+export const visits = {
+  'Home: an entry': { act: reachEntry },
+  'Home: More': {
+    async act(page) {
+      await reachEntry(page);
+      await button(page, /^More: Friend/).click();
+    },
+  },
+  'Home: no connections': {
+    as: 'requester',
+    act: page => scrollUntil(page, button(page, 'Open the Directory')),
+  },
+};
