@@ -281,3 +281,18 @@ test('days are headed in the reader’s time zone, and ages keep up', async ({ c
     await expect(entryBy(page, 'Author 2')).toContainText('2 h ago');
   }
 });
+
+test('the keyboard passes through the entries in order, though their rows are reused', async ({
+  community,
+  open,
+}) => {
+  const page = await open(await readerOf(community, 20));
+  test.skip(!(await page.evaluate(() => CSS.supports('reading-flow', 'source-order'))));
+  await scrollUntil(page, entryBy(page, 'Author 1'));
+  await button(page, 'More: Author 1', { exact: true }).focus();
+  for (let author = 2; author <= 16; author++) {
+    await expect(entryBy(page, `Author ${author}`)).toBeAttached();
+    for (let control = 0; control < 4; control++) await page.keyboard.press('Tab');
+    await expect(button(page, `More: Author ${author}`, { exact: true })).toBeFocused();
+  }
+});

@@ -20,6 +20,15 @@
       #root {
         display: flex;
       }
+      /* A screen beneath another keeps its layout, so that its list keeps its place. */
+      [aria-hidden='true'][style*='display: none']:has([role='main']) {
+        display: flex !important;
+        visibility: hidden;
+      }
+      /* A list reuses its rows out of order. The keyboard and screen readers follow the right one. */
+      div:has(> [style*='reading-order']) {
+        reading-flow: source-order;
+      }
       textarea {
         field-sizing: content;
       }

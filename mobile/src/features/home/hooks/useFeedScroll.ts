@@ -7,7 +7,7 @@ import { showFailure } from '@shared/kit/toasts';
 
 import { visitAtLine } from '../services/visits';
 import type { ConnectionUpdates } from './useConnectionUpdates';
-import { scrollTo, useReadingPlace } from './useReadingPlace';
+import { useReadingPlace } from './useReadingPlace';
 
 const TOP = { key: 'top', offset: 0 };
 const HEADING = { key: 'heading', offset: 0 };
@@ -18,7 +18,7 @@ const WORTH_A_JUMP = 3;
 export function useFeedScroll(feed: ConnectionUpdates) {
   const { rows, paging } = feed;
   const { marks } = feed.visit;
-  const { list, near, listProps } = useReadingPlace(feed);
+  const { list, goTo, near, listProps } = useReadingPlace(feed);
   const [pulling, setPulling] = useState(false);
 
   const extend = useEffectEvent((afterFailure: boolean) => {
@@ -39,8 +39,7 @@ export function useFeedScroll(feed: ConnectionUpdates) {
   const topScroller = useRef<{ scrollToTop: () => void }>(null);
   useLayoutEffect(() => {
     topScroller.current = {
-      scrollToTop: () =>
-        paging.hasPreviousPage ? feed.open(marks.kind, TOP) : void scrollTo(list.current, TOP),
+      scrollToTop: () => (paging.hasPreviousPage ? feed.open(marks.kind, TOP) : void goTo(TOP)),
     };
   });
   useScrollToTop(topScroller);
@@ -48,7 +47,7 @@ export function useFeedScroll(feed: ConnectionUpdates) {
   function jumpToLine() {
     const line = { key: 'line', offset: -(list.current?.getWindowSize().height ?? 0) / 2 };
     return rows.some(({ key }) => key === line.key)
-      ? scrollTo(list.current, line)
+      ? goTo(line)
       : feed.replace(visitAtLine(marks), line);
   }
   const unseen = rows.filter(row => 'entry' in row && row.entry.position > marks.line).length;

@@ -1,9 +1,18 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { isEqual, range, throttle } from 'es-toolkit';
-import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { AppState } from 'react-native';
 
 import { useOnScreen } from '@core/useOnScreen';
+import { useLook } from '@theme/look';
 
 import type { HomeRow } from '../services/rows';
 import { holdPlace, noteSeen, type Place, useBookmark } from '../stores/bookmark';
@@ -30,11 +39,25 @@ function rowsInView(list: List) {
   });
 }
 
+const indexOf = (list: List, { key }: Place) =>
+  list.props.data?.findIndex(row => row.key === key) ?? -1;
+
+function align(list: List | null, place: Place) {
+  const layout = list?.getLayout(indexOf(list, place));
+  if (!list || !layout) return;
+  // With smaller text, the row may now end before the place.
+  const within = place.offset < layout.height ? place.offset : 0;
+  list.scrollToOffset({ offset: Math.max(layout.y + within, 0), animated: false });
+}
+
 const appIsInFront = () => AppState.currentState !== 'background';
 
 /** Follows the reader through the list: their place, what they have seen, and which end is near. */
 export function useReadingPlace({ visit, rows, noteReading }: ConnectionUpdates) {
   const list = useRef<List>(null);
+  /** The place that the list is on its way to. */
+  const held = useRef<Place>(undefined);
+  const [arrivals, setArrivals] = useState(0);
   const onScreen = useOnScreen();
   const [drawn, setDrawn] = useState(false);
   const [near, setNear] = useState({ ...NOWHERE_NEAR, rows });
@@ -47,7 +70,7 @@ export function useReadingPlace({ visit, rows, noteReading }: ConnectionUpdates)
     () =>
       throttle(
         () => {
-          if (!following || !list.current) return;
+          if (!following || !list.current || held.current) return;
           const inView = rowsInView(list.current);
           const [first, last] = [inView[0], inView.at(-1)];
           if (!first || !last) return;
@@ -76,26 +99,49 @@ export function useReadingPlace({ visit, rows, noteReading }: ConnectionUpdates)
   useEffect(() => {
     survey();
     return () => survey.cancel();
-  }, [survey]);
+  }, [survey, arrivals]);
 
   useEffect(() => {
     const timer = setInterval(() => appIsInFront() && holdPlace(), RENEW_HOLD_MS);
     return () => clearInterval(timer);
   }, []);
 
+  // Rows above a place get their true heights only as they are drawn, so it is held until they have.
+  const goTo = useCallback(async (place: Place) => {
+    held.current = place;
+    await list.current?.scrollToIndex({
+      index: indexOf(list.current, place),
+      viewOffset: place.offset,
+    });
+    if (held.current !== place) return;
+    align(list.current, place);
+    held.current = undefined;
+    setArrivals(count => count + 1);
+  }, []);
   useLayoutEffect(() => {
-    if (drawn && visit.landing)
-      void scrollTo(list.current, visit.landing).then(() => setLanded(visit.id));
-  }, [drawn, visit]);
+    if (drawn && visit.landing) void goTo(visit.landing).then(() => setLanded(visit.id));
+  }, [drawn, visit, goTo]);
+
+  // A change of text size or width changes the height of every row at once.
+  const look = useLook();
+  const keepPlace = useEffectEvent(() => {
+    const place = held.current ?? useBookmark.getState().place;
+    if (drawn && place) void goTo(place);
+  });
+  useLayoutEffect(() => keepPlace(), [look]);
 
   return {
     list,
+    goTo,
     /** Nothing is added while the list is on its way to a place, since that would move the place. */
     near: following && near.rows === rows ? near : NOWHERE_NEAR,
     listProps: {
       ref: list,
       onLoad: () => setDrawn(true),
-      onCommitLayoutEffect: survey,
+      onCommitLayoutEffect() {
+        if (held.current) align(list.current, held.current);
+        survey();
+      },
       onScroll() {
         if (following && list.current && rowsInView(list.current).some(({ row }) => 'entry' in row))
           noteReading();
@@ -103,9 +149,4 @@ export function useReadingPlace({ visit, rows, noteReading }: ConnectionUpdates)
       },
     },
   };
-}
-
-export async function scrollTo(list: List | null, { key, offset }: Place) {
-  const index = list?.props.data?.findIndex(row => row.key === key) ?? -1;
-  await list?.scrollToIndex({ index, viewOffset: offset });
 }

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { ListCell } from '@shared/kit/ListCell';
 import { ScreenFrame } from '@shared/kit/Screen';
 import { Failed } from '@shared/kit/States';
 
@@ -17,6 +18,9 @@ import { SignalUpdateRow } from '../components/SignalUpdateRow';
 import { useConnectionUpdates } from '../hooks/useConnectionUpdates';
 import { useFeedScroll } from '../hooks/useFeedScroll';
 import type { HomeRow } from '../services/rows';
+
+/** Entries are tall, so the usual distance would draw barely one ahead. */
+const DRAW_AHEAD = 900;
 
 const keyOf = ({ key }: HomeRow) => key;
 const typeOf = ({ type }: HomeRow) => type;
@@ -63,6 +67,8 @@ export function HomeScreen() {
         renderItem={drawRow}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        CellRendererComponent={ListCell}
+        drawDistance={DRAW_AHEAD}
       />
       {scroll.stuckAtStart && (
         <View style={[styles.floating, styles.above]}>

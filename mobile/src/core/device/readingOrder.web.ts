@@ -1,0 +1,2 @@
+/** It works together with the `reading-flow` rule in `public/index.html`. */
+export const readingOrder = (index: number) => ({ readingOrder: String(index) });
