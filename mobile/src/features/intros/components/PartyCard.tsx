@@ -45,8 +45,13 @@ export function PartyCard({ intro, onAccept }: { intro: Intro; onAccept: () => u
   return (
     <ItemFrame
       item={intro}
-      lead={(intro.proposed ? CARD.introducedBy : CARD.youAskedOf)(introducer)}>
+      lead={intro.proposed ? CARD.introducedBy(introducer) : CARD.youAskedForIntro}>
       <MemberLink member={other} />
+      {!intro.proposed && (
+        <Words variant="label" tone="quiet">
+          {CARD.through(introducer)}
+        </Words>
+      )}
       {body()}
     </ItemFrame>
   );
