@@ -26,6 +26,8 @@ const onPlatform = platform => ({
     // There is no phone's networking here, so calls reach the real server through Node's.
     '^axios$': require.resolve('axios'),
     '^socket.io-client$': require.resolve('socket.io-client'),
+    // Metro builds this from source. In its CommonJS build, worklets capture all of React Native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
 });
 
