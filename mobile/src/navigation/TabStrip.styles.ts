@@ -7,5 +7,5 @@ export const useStyles = themedStyles(({ colours }) => ({
   tab: { alignItems: 'center', flexGrow: 1, paddingVertical: SPACE.xs },
   pill: { borderRadius: RADIUS.pill, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
   chosen: { backgroundColor: colours.tint },
-  dot: { position: 'absolute', right: SPACE.xs, top: 0 },
+  dot: { height: 12, position: 'absolute', right: SPACE.xs, top: 0, width: 12 },
 }));

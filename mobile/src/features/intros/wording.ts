@@ -43,6 +43,8 @@ export const TAB = {
 };
 
 export const CARD = {
+  showSignals: 'Show signals',
+  hideSignals: 'Hide signals',
   accept: 'Accept',
   decline: 'Decline',
   withdraw: 'Withdraw',

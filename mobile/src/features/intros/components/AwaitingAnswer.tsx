@@ -4,6 +4,7 @@ import { Section } from '@shared/kit/Layout';
 
 import { useSection } from '../hooks/useSection';
 import { TAB } from '../wording';
+import { SignalsFolded } from './CardParts';
 import { ItemCard } from './ItemCard';
 
 /** For Home: the newest requests and intros that need my answer, or nothing. */
@@ -12,9 +13,11 @@ export function AwaitingAnswer() {
   if (!items?.length) return null;
   return (
     <Section title={TAB.awaiting}>
-      {items.map(item => (
-        <ItemCard key={item.id} item={item} accept={accept} />
-      ))}
+      <SignalsFolded value>
+        {items.map(item => (
+          <ItemCard key={item.id} item={item} accept={accept} />
+        ))}
+      </SignalsFolded>
       {hasNextPage && (
         <Button
           kind="secondary"

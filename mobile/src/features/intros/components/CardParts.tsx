@@ -1,7 +1,8 @@
 import type { SectionItem } from '@intro-network/contracts/intros';
 import type { MemberCard } from '@intro-network/contracts/members';
-import type { PropsWithChildren } from 'react';
+import { createContext, type PropsWithChildren, use, useState } from 'react';
 
+import { Button } from '@shared/kit/Button';
 import { Icon, type IconName } from '@shared/kit/Icon';
 import { Card, Row, Stack } from '@shared/kit/Layout';
 import { Words } from '@shared/kit/Words';
@@ -9,6 +10,7 @@ import { SignalList } from '@shared/signals/SignalList';
 import { Age } from '@shared/time/Age';
 
 import { subjectOf } from '../services/items';
+import { CARD } from '../wording';
 import { useStyles } from './CardParts.styles';
 
 /** The card of a request or an intro: what it is and how old, then its children. */
@@ -41,9 +43,31 @@ export function TheirWords({ text }: { text: string | null }) {
   );
 }
 
-export const TheirSignals = ({ member }: { member: MemberCard }) => (
-  <SignalList signals={member.signals} compact ageless />
-);
+/** On Home, cards keep their signals a tap away, so that the feed beneath stays within reach. */
+export const SignalsFolded = createContext(false);
+
+export function TheirSignals({ member }: { member: MemberCard }) {
+  const [opened, setOpened] = useState(false);
+  const folded = use(SignalsFolded);
+  const label = opened ? CARD.hideSignals : CARD.showSignals;
+  return (
+    <>
+      {folded && (
+        <Row>
+          <Button
+            kind="plain"
+            compact
+            icon={opened ? 'chevron-up' : 'chevron-down'}
+            label={label}
+            name={CARD.about(label, member.name)}
+            onPress={() => setOpened(!opened)}
+          />
+        </Row>
+      )}
+      {(opened || !folded) && <SignalList signals={member.signals} compact ageless />}
+    </>
+  );
+}
 
 /** A section with nothing in it. Four stand on one screen, so it is one line and no more. */
 export function EmptyLine({ icon, message }: { icon: IconName; message: string }) {
