@@ -11,6 +11,7 @@ import { SPACE } from '@theme/tokens';
 
 import { COMMON } from '../wording';
 import { Button } from './Button';
+import { useQuestion } from './confirm';
 import { InputKind } from './Field';
 import { Row } from './Layout';
 import { Overlays } from './Overlays';
@@ -36,6 +37,7 @@ interface Props {
 export function Sheet({ title, onClose = leaveScreen, children }: PropsWithChildren<Props>) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const asking = useQuestion(({ open }) => open !== undefined);
   if (!useOnScreen()) return null;
 
   return (
@@ -44,7 +46,8 @@ export function Sheet({ title, onClose = leaveScreen, children }: PropsWithChild
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
-      aria-label={title}>
+      aria-label={title}
+      aria-hidden={asking}>
       <GestureHandlerRootView style={styles.root}>
         <View
           style={styles.scrim}
