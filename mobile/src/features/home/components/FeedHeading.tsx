@@ -1,8 +1,8 @@
 import type { SignalKind } from '@intro-network/contracts/signals';
 
 import { Button } from '@shared/kit/Button';
-import { Choices } from '@shared/kit/Choices';
-import { Stack } from '@shared/kit/Layout';
+import { Chip } from '@shared/kit/Choices';
+import { Row, Stack } from '@shared/kit/Layout';
 import { Words } from '@shared/kit/Words';
 
 import { KINDS_BY_URGENCY } from '../services/rows';
@@ -31,13 +31,17 @@ export function FeedHeading({ kind, onFilter, onJump }: Props) {
           {WORDS.howItWorks}
         </Words>
       </Stack>
-      <Choices
-        label={WORDS.filter}
-        labelHidden
-        options={FILTERS}
-        value={kind}
-        onChange={onFilter}
-      />
+      <Row gap="xs" role="radiogroup" aria-label={WORDS.filter}>
+        {FILTERS.map(({ value, label }) => (
+          <Chip
+            key={label}
+            role="radio"
+            label={label}
+            chosen={value === kind}
+            onPress={() => onFilter(value)}
+          />
+        ))}
+      </Row>
       {onJump && (
         <Stack style={styles.jump}>
           <Button

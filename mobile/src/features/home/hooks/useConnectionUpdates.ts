@@ -57,7 +57,7 @@ export function useConnectionUpdates() {
       setUndoable([]);
       void progress.refetch();
     },
-    muteFrom({ id, author }: FeedEntry) {
+    muteFrom: ({ id, author }: FeedEntry) => {
       setUndoable([...undoable, id]);
       mute(author);
     },

@@ -39,8 +39,11 @@ function rowsInView(list: List) {
   });
 }
 
+/** An entry that has gone meanwhile gives way to the next older one. */
 const indexOf = (list: List, { key }: Place) =>
-  list.props.data?.findIndex(row => row.key === key) ?? -1;
+  list.props.data?.findIndex(row =>
+    'entry' in row ? row.entry.position <= Number(key) : row.key === key,
+  ) ?? -1;
 
 function align(list: List | null, place: Place) {
   const layout = list?.getLayout(indexOf(list, place));

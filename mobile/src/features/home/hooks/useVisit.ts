@@ -2,7 +2,7 @@ import type { SignalKind } from '@intro-network/contracts/signals';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { cachedVisit, firstVisit, freshVisit, type Visit } from '../services/visits';
-import type { Place } from '../stores/bookmark';
+import { holdPlace, type Place } from '../stores/bookmark';
 
 /** The current opening of the feed, and the ways to replace it. Of two under way, the later wins. */
 export function useVisit() {
@@ -33,8 +33,12 @@ export function useVisit() {
     );
   }
 
-  const launch = useEffectEvent(() => !visit.landing && renew(visit));
-  useEffect(() => void launch(), []);
+  const launch = useEffectEvent(() => {
+    if (visit.landing) return;
+    holdPlace(null);
+    renew(visit);
+  });
+  useEffect(() => launch(), []);
 
   return {
     visit,

@@ -27,7 +27,7 @@ export function useVisitPages({ id, marks, pages: first }: Visit) {
   const pages = paging.data?.pages;
   const reading = useBookmark(({ place }) =>
     place && pages
-      ? pages.findIndex(({ items }) => items.some(entry => entry.id === place.key))
+      ? pages.findIndex(({ items }) => items.some(({ position }) => position === Number(place.key)))
       : -1,
   );
   useEffect(() => {

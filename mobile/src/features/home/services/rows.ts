@@ -43,7 +43,11 @@ export function homeRows({ entries, line, reach, muted, undoable }: Contents): H
       if (above.isNew && !isNew) rows.push(single('line'));
       if (day !== above.day) rows.push({ key: `day ${entry.id}`, type: 'day', at: entry.at });
     }
-    rows.push({ key: entry.id, type: muted.has(entry.author.id) ? 'muted' : 'entry', entry });
+    rows.push({
+      key: String(entry.position),
+      type: muted.has(entry.author.id) ? 'muted' : 'entry',
+      entry,
+    });
     above = { day, isNew };
   }
   if (reach.end && line > 0 && above.isNew && shown.length > 0) rows.push(single('line'));

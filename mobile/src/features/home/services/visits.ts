@@ -107,6 +107,8 @@ export function keepSurroundings(marks: Marks, pages: HeldPage[], reading: numbe
 export function firstVisit(): Visit {
   const landing = recentPlace();
   const kept = queryClient.getQueryData<Surroundings>(SURROUNDINGS_KEY);
-  const holdsPlace = kept?.pages.some(({ items }) => items.some(({ id }) => id === landing?.key));
+  const holdsPlace = kept?.pages.some(({ items }) =>
+    items.some(({ position }) => position === Number(landing?.key)),
+  );
   return landing && kept && holdsPlace ? { id: randomUUID(), ...kept, landing } : cachedVisit();
 }

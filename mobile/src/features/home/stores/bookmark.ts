@@ -2,6 +2,7 @@ import { accountStore } from '@core/storage/keptStore';
 
 /** A row, and how far past its top the screen begins. */
 export interface Place {
+  /** An entry's key is its position. */
   key: string;
   offset: number;
 }
