@@ -187,8 +187,20 @@ test('with 20 entries cached and 100 new, all 120 can be reached, either side of
   const inOrder = [entryBy(laptop, 'Arrival 100'), caughtUp(laptop), entryBy(laptop, 'Author 1')];
   const tops = await Promise.all(inOrder.map(topOf));
   expect(tops).toEqual(tops.toSorted((a, b) => a - b));
-  const upwards = await scrollUntil(laptop, homeTitle(laptop), { step: -700 });
-  expect([...upwards].filter(name => name.startsWith('Arrival'))).toHaveLength(100);
+
+  // A page that comes in above moves nothing.
+  let answer;
+  const answering = new Promise(resolve => (answer = resolve));
+  await laptop.route(isFeedPage, route => answering.then(() => route.continue()));
+  const below = await scrollUntil(laptop, entryBy(laptop, 'Arrival 81'), { top: -10, step: -700 });
+  answer();
+  await expect(entryBy(laptop, 'Arrival 80')).toBeAttached();
+  await expectTopAt(entryBy(laptop, 'Arrival 81'), -10);
+
+  const above = await scrollUntil(laptop, homeTitle(laptop), { step: -700 });
+  expect(
+    [...new Set([...below, ...above])].filter(name => name.startsWith('Arrival')),
+  ).toHaveLength(100);
   await expect(tab(phone, 'Home')).toHaveAccessibleName('Home');
 
   await showNew(phone).click();

@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import { expect } from './test';
 
 export const homeList = page => page.getByTestId('home-list');
@@ -38,7 +40,7 @@ export async function scrollUntil(page, target, { top = 200, step = 700 } = {}) 
         for (const name of await drawnAuthors(page)) passed.add(name);
         const at = await topOf(target);
         const before = await homeList(page).evaluate(list => list.scrollTop);
-        await scrollBy(page, at === null ? step : at - top);
+        await scrollBy(page, at === null ? step : clamp(at - top, -Math.abs(step), Math.abs(step)));
         const after = await homeList(page).evaluate(list => list.scrollTop);
         return at !== null && Math.abs(after - before) <= 1;
       },

@@ -1,7 +1,8 @@
 import { scrollUntil } from '../../support/feed';
 import { button } from '../../support/test';
 
-const reachEntry = page => scrollUntil(page, button(page, /^More: Friend/));
+const STRIDE = { step: 2000 };
+const reachEntry = page => scrollUntil(page, button(page, /^More: Friend/), STRIDE);
 
 export const visits = {
   'Home: an entry': { act: reachEntry },
@@ -13,6 +14,6 @@ export const visits = {
   },
   'Home: no connections': {
     as: 'requester',
-    act: page => scrollUntil(page, button(page, 'Open the Directory')),
+    act: page => scrollUntil(page, button(page, 'Open the Directory'), STRIDE),
   },
 };

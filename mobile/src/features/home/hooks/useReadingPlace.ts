@@ -111,14 +111,13 @@ export function useReadingPlace({ visit, rows, noteReading }: ConnectionUpdates)
 
   // Rows above a place get their true heights only as they are drawn, so it is held until they have.
   const goTo = useCallback(async (place: Place) => {
-    held.current = place;
-    await list.current?.scrollToIndex({
-      index: indexOf(list.current, place),
-      viewOffset: place.offset,
-    });
-    if (held.current !== place) return;
-    align(list.current, place);
-    held.current = undefined;
+    const index = list.current ? indexOf(list.current, place) : -1;
+    held.current = index > 0 ? place : undefined;
+    await list.current?.scrollToIndex({ index, viewOffset: place.offset });
+    if (held.current === place) {
+      align(list.current, place);
+      held.current = undefined;
+    }
     setArrivals(count => count + 1);
   }, []);
   useLayoutEffect(() => {
@@ -145,6 +144,7 @@ export function useReadingPlace({ visit, rows, noteReading }: ConnectionUpdates)
         if (held.current) align(list.current, held.current);
         survey();
       },
+      onScrollBeginDrag: () => void (held.current = undefined),
       onScroll() {
         if (following && list.current && rowsInView(list.current).some(({ row }) => 'entry' in row))
           noteReading();
