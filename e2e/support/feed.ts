@@ -8,6 +8,7 @@ export const entryBy = (page, name) =>
 
 export const scrollBy = (page, distance) =>
   homeList(page).evaluate((list, top) => {
+    list.dispatchEvent(new WheelEvent('wheel', { bubbles: true, deltaY: top }));
     list.scrollBy({ top });
     return new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done)));
   }, distance);
