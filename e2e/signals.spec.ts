@@ -234,7 +234,7 @@ test('text that may no longer be seen leaves the device, on screen or not', asyn
 }) => {
   const guarded = words => ({ needNow: { text: words, audience: 'connections' } });
   const viewer = await community.join('Vera');
-  const stranger = await community.join('Stranger', { needNow: 'Narrowed-word' });
+  const stranger = await community.join('Astrid', { needNow: 'Narrowed-word' });
   const leaver = await community.join('Leaver', guarded('Parted-word'));
   const blocker = await community.join('Blocker', { needNow: 'Blocked-word' });
   const rewriter = await community.join('Rewriter', guarded('Replaced-word'));

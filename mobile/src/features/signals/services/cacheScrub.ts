@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '@intro-network/contracts/limits';
 import { cardsApi } from '@intro-network/contracts/members';
-import type { Query } from '@tanstack/react-query';
-import { chunk, isEqual, noop, throttle } from 'es-toolkit';
+import { type Query, replaceEqualDeep } from '@tanstack/react-query';
+import { chunk, noop, throttle } from 'es-toolkit';
 import { AppState } from 'react-native';
 
 import { queryClient } from '@core/api/cache';
@@ -17,8 +17,9 @@ const cachedQueries = () => queryClient.getQueryCache().getAll();
 /** Rewrites a query's data, and leaves it as old and as due for a refresh as it was. */
 function scrub(query: Query, cards: CurrentCards): boolean {
   const { data, dataUpdatedAt, isInvalidated, status, error } = query.state;
-  const current = withCurrentSignals(data, cards, query.getObserversCount() > 0);
-  if (isEqual(current, data)) return false;
+  const onScreen = query.getObserversCount() > 0;
+  const current = replaceEqualDeep(data, withCurrentSignals(data, cards, onScreen));
+  if (current === data) return false;
   query.setData(current, { manual: true, updatedAt: dataUpdatedAt });
   query.setState({ isInvalidated, status, error });
   return true;
