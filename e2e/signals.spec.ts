@@ -246,8 +246,8 @@ test('text that may no longer be seen leaves the device, on screen or not', asyn
     [...new Set((await onDevice(page)).match(/\w+(?=-word)/g))].sort();
   await expect(text(page, 'Kept-word')).toBeVisible();
   await tab(page, 'Directory').click();
-  await text(page, 'Narrowed-word').click();
-  await expect(button(page, 'Ask to connect')).toBeVisible();
+  await button(page, 'Astrid').click();
+  await expect(text(page, 'Narrowed-word')).toBeVisible();
   await button(page, 'Back').click();
   await tab(page, 'Events').click();
   await expect.poll(cachedWords).toEqual(['Blocked', 'Kept', 'Narrowed', 'Parted', 'Replaced']);
