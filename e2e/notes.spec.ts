@@ -1,5 +1,5 @@
-import { curatedEvent } from '../backend/test/support/events';
 import { notes } from '../backend/src/platform/tables/notes';
+import { curatedEvent } from '../backend/test/support/events';
 import { button, expect, field, test, text } from './support/test';
 
 const notesOf = async person => (await person.get('/notes')).items;
@@ -35,6 +35,7 @@ test('notes are written, edited, searched and deleted offline, and edits merge',
   await field(page, 'Person (optional)').fill('brid');
   await expect(row(page, 'Bríd')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Builders’ Night' }).click();
+  await expect(text(page, 'Write where you met')).toBeHidden();
 
   await page.context().setOffline(true);
   await row(page, 'Bríd').click();
@@ -120,6 +121,36 @@ test('a lost reply makes one note, and a stale edit lets the member choose', asy
   await expect
     .poll(() => notesOf(ana))
     .toMatchObject([{ discussed: 'On the train' }, { discussed: 'At the desk' }]);
+});
+
+test('a queued note is neither sent nor shown as the next member on the device', async ({
+  community,
+  open,
+}) => {
+  const [ana, ben] = [await community.join('Ana'), await community.join('Ben')];
+  await ana.post('/notes', { discussed: 'Secret, sent' });
+  const page = await open(ana);
+  await button(page, 'Notes').click();
+  await expect(row(page, 'Secret, sent')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await button(page, 'New note').click();
+  await field(page, 'Discussed').fill('Secret, queued');
+  await button(page, 'Save note').click();
+  await expect(row(page, 'Secret, queued')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Profile').click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out anyway').click();
+
+  await page.context().setOffline(false);
+  await field(page, 'E-mail address').fill(ben.email);
+  await page.getByLabel('Password', { exact: true }).fill(ben.password);
+  await button(page, 'Sign in').click();
+  await button(page, 'Notes').click();
+  await expect(button(page, 'Write a note')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Secret');
+  expect(await notesOf(ben)).toEqual([]);
 });
 
 test('2,000 notes are all kept on the device, and can be searched after a restart', async ({

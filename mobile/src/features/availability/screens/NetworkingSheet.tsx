@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { leaveScreen } from '@core/routes';
+import { useLeave } from '@core/useLeave';
 import { Button } from '@shared/kit/Button';
 import { Choices } from '@shared/kit/Choices';
 import { DateTimeField } from '@shared/kit/DateTimeField';
@@ -14,6 +14,7 @@ import { setAvailableUntil } from '../services/availability';
 import { WORDS } from '../wording';
 
 export function NetworkingSheet() {
+  const leave = useLeave();
   const [period, setPeriod] = useState<Period>('hour');
   const [customTime, setCustomTime] = useState('');
   const [refused, setRefused] = useState<{ period: Period; fault: string }>();
@@ -25,7 +26,7 @@ export function NetworkingSheet() {
     const { at, fault } = endOf(period, customTime, now);
     if (!at) return setRefused({ period, fault });
     await setAvailableUntil(at);
-    leaveScreen();
+    leave();
     showDone(WORDS.turnedOn(endInWords(at, now)));
   }
 

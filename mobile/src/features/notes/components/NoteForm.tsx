@@ -1,5 +1,6 @@
 import { TEXT_LIMITS } from '@intro-network/contracts/limits';
 import { NOTE_LABELS, type NotePart } from '@intro-network/contracts/notes';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormProblem, FormText } from '@shared/forms/FormParts';
@@ -15,7 +16,15 @@ import { PersonField } from './PersonField';
 
 export function NoteForm({ removable, ...editing }: Editing & { removable?: boolean }) {
   const { form, save, restored, discardDraft, askToRemove } = useNoteEditor(editing);
-  const [subject, metAt] = useWatch({ control: form.control, name: ['subject', 'metAt'] });
+  const { control, trigger, getFieldState } = form;
+  const [subject, metAt, followUps] = useWatch({
+    control,
+    name: ['subject', 'metAt', 'followUps'],
+  });
+  // An empty note's error stands under “Discussed”, but text in any field answers it.
+  useEffect(() => {
+    if (getFieldState('discussed').invalid) void trigger('discussed');
+  }, [metAt, followUps, getFieldState, trigger]);
   const events = useRecentEvents();
   const field = (name: NotePart) => ({
     form,

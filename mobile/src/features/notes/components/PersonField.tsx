@@ -1,6 +1,6 @@
 import { type MemberFace, memberFace } from '@intro-network/contracts/members';
-import { useState } from 'react';
 
+import { useSearch } from '@shared/forms/useSearch';
 import { Button } from '@shared/kit/Button';
 import { FieldFrame } from '@shared/kit/Field';
 import { Row, RowGroup, Stack } from '@shared/kit/Layout';
@@ -17,16 +17,11 @@ interface Props {
 }
 
 function PersonSearch({ onChange }: Pick<Props, 'onChange'>) {
-  const [typed, setTyped] = useState('');
-  const { people, noneFound } = usePeopleNamed(typed);
+  const { q, field } = useSearch();
+  const { people, noneFound } = usePeopleNamed(q);
   return (
     <Stack gap="sm">
-      <SearchField
-        label={WORDS.person}
-        hint={WORDS.personHint}
-        value={typed}
-        onChangeText={setTyped}
-      />
+      <SearchField label={WORDS.person} hint={WORDS.personHint} {...field} />
       {people.length > 0 && (
         <RowGroup>
           {people.map(person => (

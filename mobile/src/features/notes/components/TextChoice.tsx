@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import type { PropsWithChildren } from 'react';
 
-import { leaveScreen } from '@core/routes';
 import { keepDraft } from '@core/storage/drafts';
+import { useLeave } from '@core/useLeave';
 import { Button } from '@shared/kit/Button';
 import { Card } from '@shared/kit/Layout';
 import { Screen } from '@shared/kit/Screen';
@@ -38,13 +38,14 @@ interface Props {
 
 /** Sets what was written here beside what the server has, and keeps either or both. */
 export function TextChoice({ id, mine, draftKey }: Props) {
+  const leave = useLeave();
   const theirs = useShelvedNotes().find(note => note.id === id);
 
   const settle = (keep?: () => Promise<void>) => async () => {
     await keep?.();
     forgetRefusals(id);
     keepDraft(draftKey, undefined);
-    leaveScreen();
+    leave();
   };
 
   return (

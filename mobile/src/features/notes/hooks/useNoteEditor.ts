@@ -6,8 +6,8 @@ import * as z from 'zod';
 
 import { CallFailure, problemOf } from '@core/api/http';
 import { wasOvertaken } from '@core/queue/queuedWrite';
-import { leaveScreen } from '@core/routes';
 import { keepDraft, readDraft } from '@core/storage/drafts';
+import { useLeave } from '@core/useLeave';
 import { useKeptForm } from '@shared/forms/useKeptForm';
 import { confirm } from '@shared/kit/confirm';
 import { showDone } from '@shared/kit/toasts';
@@ -36,6 +36,7 @@ export interface Editing {
 }
 
 export function useNoteEditor({ id, note, initial, draftKey, onClash }: Editing) {
+  const leave = useLeave();
   const values = {
     ...pick(initial, [...NOTE_PARTS, 'subject']),
     startedFrom: note ? fingerprintOf(note) : '',
@@ -59,7 +60,7 @@ export function useNoteEditor({ id, note, initial, draftKey, onClash }: Editing)
       }
       throw fault;
     });
-    leaveScreen();
+    leave();
     showDone(WORDS.saved);
   });
 
@@ -74,7 +75,7 @@ export function useNoteEditor({ id, note, initial, draftKey, onClash }: Editing)
     if (!(await confirm({ title, message, action, danger: true }))) return;
     await removeNote(id);
     keepDraft(draftKey, undefined);
-    leaveScreen();
+    leave();
     showDone(WORDS.removed);
   }
 

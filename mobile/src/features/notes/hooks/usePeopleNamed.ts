@@ -9,8 +9,7 @@ import { usePages } from '@core/api/reads';
 const SHOWN = 5;
 
 /** Members by name, connections first. Those are kept on the device, so they are found offline. */
-export function usePeopleNamed(typed: string) {
-  const q = typed.trim();
+export function usePeopleNamed(q: string) {
   const limit = PAGE_SIZE.max;
   const connections = usePages(directoryApi.connections, { query: { limit } });
   const everyone = usePages(

@@ -1,7 +1,8 @@
 import { queryTerms, searchMatcher } from '@intro-network/contracts/search';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
+import { useSearch } from '@shared/forms/useSearch';
 import { Button } from '@shared/kit/Button';
 import { ListScreen } from '@shared/kit/ListScreen';
 import { SearchField } from '@shared/kit/SearchField';
@@ -15,8 +16,7 @@ import { WORDS } from '../wording';
 export function NotesScreen() {
   const navigation = useNavigation();
   const { notes, download } = useNotes();
-  const [typed, setTyped] = useState('');
-  const search = typed.trim();
+  const { q: search, field } = useSearch();
   const terms = useMemo(() => queryTerms(search), [search]);
   const found = useMemo(() => {
     const matches = searchMatcher(search);
@@ -30,7 +30,7 @@ export function NotesScreen() {
       title={WORDS.title}
       lead={WORDS.private}
       actions={<Button compact icon="add" label={WORDS.add} onPress={write} />}
-      header={any && <SearchField label={WORDS.search} value={typed} onChangeText={setTyped} />}
+      header={any && <SearchField label={WORDS.search} {...field} />}
       list={{
         items: any || download.data ? found : undefined,
         error: download.error,

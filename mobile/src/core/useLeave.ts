@@ -1,0 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { leaveScreen } from './routes';
+
+/** Leaves this screen once a slow write ends, unless the member has moved on meanwhile. */
+export function useLeave() {
+  const navigation = useNavigation();
+  return () => {
+    if (navigation.isFocused()) leaveScreen();
+  };
+}
