@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { DAY, MINUTE } from '../src/platform/clock';
-import { apiClient } from './support/client';
+import { httpCaller } from './support/client';
 import { PASSWORD } from './support/people';
 import { testCommunity } from './support/testCommunity';
 
@@ -52,7 +52,7 @@ describe('signing up and in', () => {
 describe('a token', () => {
   it('ends at sign-out, with its socket, and leaves other devices signed in', async () => {
     const phone = await community.signUp();
-    const laptop = apiClient(community, (await signIn(phone.email, PASSWORD)).body.token);
+    const laptop = httpCaller(community, (await signIn(phone.email, PASSWORD)).body.token);
     const socket = await community.listen(phone);
 
     await phone.delete('/sessions/current');

@@ -10,7 +10,7 @@ import { MIGRATIONS } from '../src/main';
 import { backUp } from '../src/operations/backup';
 import { restore } from '../src/operations/restore';
 import { readSettings } from '../src/platform/settings';
-import { apiClient } from './support/client';
+import { httpCaller } from './support/client';
 import { createPostgresDatabase, POSTGRES, startCommunity } from './support/community';
 
 /** A backup of the demo community from each release. Add one at each release; never change one. */
@@ -54,7 +54,7 @@ it.each(readdirSync(RELEASES))('opens %s whole, and carries it through a backup'
   onTestFinished(() => community.close());
   const signIn = { email: 'amara@example.com', password: 'introductions' };
   const { token, member } = await community.nobody.post('/sessions', signIn);
-  const amara = apiClient(community, token);
+  const amara = httpCaller(community, token);
   for (const list of ['/feed', '/notes', '/conversations', '/members?q=amara']) {
     expect((await amara.get(list)).items, list).not.toEqual([]);
   }

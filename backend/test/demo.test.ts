@@ -3,7 +3,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { createDemo, DEMO_SIGN_INS } from '../src/demo/community';
 import { createServer } from '../src/main';
 import { readSettings } from '../src/platform/settings';
-import { apiClient } from './support/client';
+import { httpCaller } from './support/client';
 
 const demo = createDemo();
 const platform = await createServer(readSettings({ LOG_LEVEL: 'error' }), {
@@ -17,7 +17,7 @@ const server = { ...platform, origin: await platform.app.listen({ host: '127.0.0
 const [, password] = /password "(.+)"/.exec(DEMO_SIGN_INS);
 const [member, premium, host, curator] = await Promise.all(
   DEMO_SIGN_INS.match(/\S+@\S+/g).map(async email =>
-    apiClient(server, (await apiClient(server).post('/sessions', { email, password })).token),
+    httpCaller(server, (await httpCaller(server).post('/sessions', { email, password })).token),
   ),
 );
 const itemsOf = async (person, path) => (await person.get(path)).items;

@@ -9,7 +9,7 @@ import { io } from 'socket.io-client';
 import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 
 import { openChat } from './support/chat';
-import { apiClient } from './support/client';
+import { httpCaller } from './support/client';
 import { startCommunity } from './support/community';
 import { PASSWORD, signUp } from './support/people';
 import { spawnServer } from './support/serverProcess';
@@ -34,7 +34,7 @@ await seeding.close();
 async function startServer(variables) {
   const server = { ...spawnServer({ DATA_DIR, ...variables }) };
   server.origin = await server.listening();
-  server.ana = apiClient(server, ana.token);
+  server.ana = httpCaller(server, ana.token);
   server.socket = async (namespace, token, transports = ['websocket']) => {
     const options = { auth: { token }, transports, forceNew: true, reconnection: false };
     const socket = io(server.origin + namespace, options);
@@ -60,7 +60,7 @@ async function allMessages(person) {
 it('flushes each commit to the disk before answering', async () => {
   const community = await startCommunity({ DATA_DIR });
   onTestFinished(() => community.close());
-  const person = apiClient(community, ana.token);
+  const person = httpCaller(community, ana.token);
   const chat = await openChat(community, person, ben);
   const flush = vi.spyOn(fs, 'fsyncSync');
   onTestFinished(() => flush.mockRestore());
@@ -93,7 +93,7 @@ it('keeps everything acknowledged when it is killed in mid-stream', async () => 
   const second = await startServer();
   expect(await allMessages(second.ana)).toEqual(expect.arrayContaining(acknowledged));
   expect((await second.ana.get('/me')).signals.needNow.text).toBe('A backup');
-  expect((await apiClient(second, newcomer.token).get('/me')).email).toBe(newcomer.email);
+  expect((await httpCaller(second, newcomer.token).get('/me')).email).toBe(newcomer.email);
 
   // Retrying the whole burst stores what was lost, and nothing twice.
   const retry = await openChat(second, second.ana, ben);

@@ -6,7 +6,7 @@ import { io } from 'socket.io-client';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { withPostgres } from '../../scripts/postgres';
-import { apiClient } from './support/client';
+import { httpCaller } from './support/client';
 import { POSTGRES } from './support/community';
 import { completeProfile, signUp } from './support/people';
 import { spawnServer } from './support/serverProcess';
@@ -153,7 +153,7 @@ describe('a client’s address', async () => {
   async function signInFromElsewhere(community) {
     const { email, password } = await community.signUp();
     const signIn = (guess, from) =>
-      apiClient(community).send(
+      httpCaller(community).send(
         'POST',
         '/sessions',
         { email, password: guess },

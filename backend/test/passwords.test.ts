@@ -8,7 +8,7 @@ import { promisify } from 'node:util';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { MINUTE } from '../src/platform/clock';
-import { apiClient } from './support/client';
+import { httpCaller } from './support/client';
 import { startCommunity } from './support/community';
 import { startMailbox } from './support/mailbox';
 import { PASSWORD } from './support/people';
@@ -35,7 +35,7 @@ async function mailedToken({ email }) {
 describe('changing a password', () => {
   it('keeps this device signed in, and ends the others and any reset link', async () => {
     const phone = await community.signUp();
-    const laptop = apiClient(community, (await signIn(phone.email, PASSWORD)).body.token);
+    const laptop = httpCaller(community, (await signIn(phone.email, PASSWORD)).body.token);
     const [kept, ended] = [await community.listen(phone), await community.listen(laptop)];
     const token = await mailedToken(phone);
 
@@ -78,7 +78,7 @@ describe('a reset link by e-mail', () => {
     const answers = await Promise.all([redeem(token), redeem(token), redeem(token)]);
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 403, 403]);
 
-    const admitted = apiClient(community, answers.find(({ status }) => status === 200).body.token);
+    const admitted = httpCaller(community, answers.find(({ status }) => status === 200).body.token);
     expect((await admitted.get('/me')).id).toBe(member.id);
     expect((await member.send('GET', '/me')).status).toBe(401);
     await expect.poll(() => socket.connected).toBe(false);

@@ -72,7 +72,7 @@ export const conversationSummary = conversationBasics.extend({
     .object({ text: z.string().describe('The start of the last message.'), mine: z.boolean() })
     .nullable(),
 });
-export type ConversationSummary = z.infer<typeof conversationSummary>;
+export type ChatListing = z.infer<typeof conversationSummary>;
 
 export const conversationDetails = conversationBasics.extend({
   other: memberCard.nullable().describe(HIDDEN_OTHER),

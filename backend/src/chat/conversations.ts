@@ -1,4 +1,4 @@
-import type { ConversationDetails, ConversationSummary } from '@intro-network/contracts/chat';
+import type { ConversationDetails, ChatListing } from '@intro-network/contracts/chat';
 import { type Page, type PageQuery, recordId } from '@intro-network/contracts/common';
 import { and, desc, eq, gt, lt, or, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
@@ -31,7 +31,7 @@ const basics = {
 export async function listConversations(
   { db, viewerId }: ReadingAs,
   { cursor, limit }: PageQuery,
-): Promise<Page<ConversationSummary>> {
+): Promise<Page<ChatListing>> {
   const key = readCursor(cursor, listKey);
   const rows = await db
     .select({

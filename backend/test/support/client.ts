@@ -14,7 +14,7 @@ function findEndpoint(endpoints, method, path) {
  * Calls the API over HTTP. Every JSON reply is held against its contract, extra fields included.
  * `send` returns `{ status, body }`; `get`, `post` and the rest return the body and throw on a refusal.
  */
-export function apiClient(community, token) {
+export function httpCaller(community, token) {
   async function send(method, path, body, headers = {}) {
     const response = await fetch(`${community.origin}/api${path}`, {
       method,

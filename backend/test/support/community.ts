@@ -10,7 +10,7 @@ import { after, DAY } from '../../src/platform/clock';
 import { readSettings } from '../../src/platform/settings';
 import { curators } from '../../src/platform/tables/curation';
 import { block, disconnect, storeConnection } from '../../src/relations/application';
-import { apiClient } from './client';
+import { httpCaller } from './client';
 import { completeProfile, signUp } from './people';
 
 /** A PostgreSQL server for the suite. Without it, tests use the embedded database. */
@@ -112,7 +112,7 @@ export async function startCommunity(variables = {}) {
     listen: person => community.socket('/live', person.token),
   };
 
-  community.nobody = apiClient(community);
+  community.nobody = httpCaller(community);
   await community.start();
   return community;
 }

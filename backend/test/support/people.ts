@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { apiClient } from './client';
+import { httpCaller } from './client';
 
 export const PASSWORD = 'correct horse battery';
 
 /** Someone who has signed up and written nothing yet. */
 export async function signUp(community, details = {}) {
   const account = { email: `${randomUUID()}@example.com`, password: PASSWORD, ...details };
-  const { token, member } = await apiClient(community).post('/accounts', account);
-  return { ...apiClient(community, token), ...account, id: member.id };
+  const { token, member } = await httpCaller(community).post('/accounts', account);
+  return { ...httpCaller(community, token), ...account, id: member.id };
 }
 
 /** Completes a profile. A signal is its text, or `{ text, audience }`. */

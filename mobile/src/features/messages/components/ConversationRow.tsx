@@ -1,4 +1,4 @@
-import type { ConversationSummary } from '@intro-network/contracts/chat';
+import type { ChatListing } from '@intro-network/contracts/chat';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
@@ -16,12 +16,12 @@ import { useStyles } from './ConversationRow.styles';
 
 const NOBODY = { name: '', photoUrl: null };
 
-function lineOf({ lastLine }: ConversationSummary) {
+function lineOf({ lastLine }: ChatListing) {
   if (!lastLine) return MESSAGES.noneYet;
   return lastLine.mine ? MESSAGES.myLine(lastLine.text) : lastLine.text;
 }
 
-export function ConversationRow({ conversation }: { conversation: ConversationSummary }) {
+export function ConversationRow({ conversation }: { conversation: ChatListing }) {
   const { id, other, unread, readOnly, activeAt } = conversation;
   const styles = useStyles();
   const navigation = useNavigation();
