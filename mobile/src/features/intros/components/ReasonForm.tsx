@@ -9,7 +9,7 @@ import { useKeptForm } from '@shared/forms/useKeptForm';
 import { Button } from '@shared/kit/Button';
 import { Stack } from '@shared/kit/Layout';
 
-import { leaveWhenSent } from '../services/sending';
+import { useLeaveWhenSent } from '../hooks/useLeaveWhenSent';
 import { CARD, MAKE } from '../wording';
 
 interface Props {
@@ -26,6 +26,7 @@ interface Props {
 /** The last step of every intro: why the two should meet. */
 export function ReasonForm({ pair, initial = '', note, submit }: Props) {
   const [first, second] = pair;
+  const leaveWhenSent = useLeaveWhenSent();
   const form = useKeptForm({
     schema: introWords,
     initial: { reason: initial },

@@ -14,7 +14,7 @@ import { MemberHeader } from '@shared/members/MemberHeader';
 import { requestSending } from '@shared/members/requestSending';
 import { DraftButton } from '@shared/premium/DraftButton';
 
-import { leaveWhenSent } from '../services/sending';
+import { useLeaveWhenSent } from '../hooks/useLeaveWhenSent';
 import { CARD, COMPOSER } from '../wording';
 import { TheirSignals } from './CardParts';
 
@@ -54,6 +54,7 @@ function QuotaNote({ member, allowance }: Props) {
 }
 
 export function RequestForm({ member, allowance }: Props) {
+  const leaveWhenSent = useLeaveWhenSent();
   const form = useKeptForm({
     schema: requestWords,
     initial: { message: '' },

@@ -15,13 +15,14 @@ import { MemberHeader } from '@shared/members/MemberHeader';
 
 import { Approach } from '../components/Approach';
 import { MutualChoice } from '../components/MutualChoice';
-import { leaveWhenSent } from '../services/sending';
+import { useLeaveWhenSent } from '../hooks/useLeaveWhenSent';
 import { introWrites } from '../services/writes';
 import { ASK, COMPOSER } from '../wording';
 
 function AskForm({ person, suggestedId }: { person: MemberProfile; suggestedId?: string }) {
   const navigation = useNavigation();
   const [chosenId, setChosenId] = useState(suggestedId);
+  const leaveWhenSent = useLeaveWhenSent();
   const form = useKeptForm({
     schema: askWords,
     initial: { message: '' },

@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from '@intro-network/contracts/limits';
 import { profileDetails } from '@intro-network/contracts/members';
 
-import { leaveScreen } from '@core/routes';
+import { useLeave } from '@core/useLeave';
 import { FormProblem, FormText } from '@shared/forms/FormParts';
 import { useKeptForm } from '@shared/forms/useKeptForm';
 import { Button } from '@shared/kit/Button';
@@ -17,6 +17,7 @@ import { WORDS } from '../wording';
 
 export function DetailsScreen() {
   const { name, headline } = useOwnDetails();
+  const leave = useLeave();
   const form = useKeptForm({
     schema: profileDetails,
     initial: { name, headline },
@@ -28,7 +29,7 @@ export function DetailsScreen() {
       { label: WORDS.yourDetails, text: `${body.name}\n${body.headline}`, record: 'details' },
     );
     showDone(sent ? WORDS.saved : COMMON.willSend);
-    leaveScreen();
+    leave();
   });
 
   return (

@@ -2,7 +2,7 @@ import { accountSettingsApi, passwordChange } from '@intro-network/contracts/acc
 import { useNavigation } from '@react-navigation/native';
 
 import { callApi } from '@core/api/http';
-import { leaveScreen } from '@core/routes';
+import { useLeave } from '@core/useLeave';
 import { CURRENT_PASSWORD_FIELD, NEW_PASSWORD_FIELD } from '@features/account/components/fields';
 import { FormPassword, FormProblem } from '@shared/forms/FormParts';
 import { useKeptForm } from '@shared/forms/useKeptForm';
@@ -15,6 +15,7 @@ import { WORDS } from '../wording';
 
 export function PasswordScreen() {
   const navigation = useNavigation();
+  const leave = useLeave();
   const form = useKeptForm({
     schema: passwordChange,
     initial: { currentPassword: '', newPassword: '' },
@@ -22,7 +23,7 @@ export function PasswordScreen() {
   const change = form.submit(async body => {
     await callApi(accountSettingsApi.changePassword, { body });
     showDone(WORDS.passwordChanged);
-    leaveScreen();
+    leave();
   });
 
   return (
