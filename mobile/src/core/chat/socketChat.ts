@@ -2,6 +2,7 @@ import {
   chatApi,
   type ChatClientEvents,
   type ChatServerEvents,
+  type SendAnswer,
 } from '@intro-network/contracts/chat';
 import type { Problem } from '@intro-network/contracts/errors';
 import { noop, random, withTimeout } from 'es-toolkit';
@@ -79,14 +80,14 @@ export const socketChat: Chat = {
       const socket = await withTimeout(connect, ANSWER_MS).catch((fault: unknown) => {
         throw fault instanceof CallFailure ? fault : new CallFailure(UNREACHABLE);
       });
-      const answer = await socket
+      const answer = (await socket
         .timeout(ANSWER_MS)
         .emitWithAck('message:send', outgoing)
         .catch(() => {
           // A socket that does not answer may be dead without knowing it.
           socket.close();
           return { error: UNREACHABLE };
-        });
+        })) as SendAnswer;
       if ('error' in answer) throw new CallFailure(answer.error);
       return answer.message;
     };

@@ -15,7 +15,7 @@ import { followLink, piecesOf } from '../services/links';
 import { MESSAGES } from '../wording';
 
 export function LineSheet({ line, onClose }: { line: Line; onClose: () => void }) {
-  const { text, at, mine, messageId } = line;
+  const { text, at, mine, messageId, senderId } = line;
   const navigation = useNavigation();
   const links = uniq(compact(piecesOf(text).map(({ href }) => href)));
   const copy = () => setStringAsync(text).then(() => showDone(COMMON.copied), showFailure);
@@ -45,7 +45,9 @@ export function LineSheet({ line, onClose }: { line: Line; onClose: () => void }
             icon="flag-outline"
             tone="error"
             label={MESSAGES.report}
-            onPress={closing(() => navigation.navigate('Report', { messageId }))}
+            onPress={closing(() =>
+              navigation.navigate('Report', { messageId, ...(senderId && { memberId: senderId }) }),
+            )}
           />
         )}
       </RowGroup>

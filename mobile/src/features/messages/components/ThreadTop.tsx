@@ -5,7 +5,6 @@ import { Mark } from '@shared/kit/Notice';
 import { Failed, Spinner } from '@shared/kit/States';
 import { Words } from '@shared/kit/Words';
 import { SignalList } from '@shared/signals/SignalList';
-import { useLook } from '@theme/look';
 
 import type { Thread } from '../hooks/useThread';
 import { MESSAGES } from '../wording';
@@ -49,12 +48,12 @@ function Beginning({ conversation: { other, intro, readOnly }, thread }: Props) 
   );
 }
 
-export function ThreadTop(props: Props) {
+export function ThreadTop({ withName, ...props }: Props & { withName: boolean }) {
   const { hasEarlier, earlierFault, showEarlier } = props.thread;
   const earlier = earlierFault ? <Failed fault={earlierFault} retry={showEarlier} /> : <Spinner />;
   return (
     <Stack inset style={useStyles().top}>
-      {useLook().stacked && <ThreadName conversation={props.conversation} />}
+      {withName && <ThreadName conversation={props.conversation} />}
       {hasEarlier ? earlier : <Beginning {...props} />}
     </Stack>
   );

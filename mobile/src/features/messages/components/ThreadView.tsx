@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { AboveKeyboard } from '@core/device/keyboard';
+import { ListCell } from '@shared/kit/ListCell';
 import { Notice } from '@shared/kit/Notice';
 import { ScreenFrame } from '@shared/kit/Screen';
 import { Loaded } from '@shared/kit/States';
@@ -19,6 +20,9 @@ import { LineSheet } from './LineSheet';
 import { ThreadName } from './ThreadName';
 import { ThreadTop } from './ThreadTop';
 import { useStyles } from './ThreadView.styles';
+
+/** A longer name would make the bar tall, so it scrolls with the messages. */
+const LONGEST_NAME_IN_BAR = 36;
 
 const FOLLOW_THE_END = {
   startRenderingFromBottom: true,
@@ -37,6 +41,7 @@ export function ThreadView({ conversation }: { conversation: ConversationDetails
   const { send, retry } = useChannel(conversation);
   const lines = thread.read.data;
   const name = nameIn(conversation);
+  const nameInBar = !stacked && name.length <= LONGEST_NAME_IN_BAR;
   const showEnd = () => list.current?.scrollToEnd({ animated: false });
 
   const foot = (
@@ -57,7 +62,7 @@ export function ThreadView({ conversation }: { conversation: ConversationDetails
   );
 
   return (
-    <ScreenFrame beside={!stacked && <ThreadName conversation={conversation} />}>
+    <ScreenFrame beside={nameInBar && <ThreadName conversation={conversation} />}>
       <AboveKeyboard>
         <View role="log" aria-label={MESSAGES.title} style={styles.fill}>
           <FlashList
@@ -67,6 +72,7 @@ export function ThreadView({ conversation }: { conversation: ConversationDetails
             data={lines}
             tabIndex={0}
             keyExtractor={line => line.key}
+            CellRendererComponent={ListCell}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={FOLLOW_THE_END}
             onLoad={() => lines?.length && showEnd()}
@@ -75,7 +81,9 @@ export function ThreadView({ conversation }: { conversation: ConversationDetails
             renderItem={({ item }) => (
               <Bubble line={item} otherName={name} onChoose={choose} onRetry={retry} />
             )}
-            ListHeaderComponent={<ThreadTop conversation={conversation} thread={thread} />}
+            ListHeaderComponent={
+              <ThreadTop conversation={conversation} thread={thread} withName={!nameInBar} />
+            }
             ListFooterComponent={
               <View style={styles.end}>
                 <View style={styles.inset}>

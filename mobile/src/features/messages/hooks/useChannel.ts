@@ -45,7 +45,7 @@ export function useChannel({ id, other, readOnly }: ConversationDetails) {
   }
 
   return {
-    send(text: string) {
+    send: (text: string) => {
       const writtenAt = new Date().toISOString();
       void attempt({ conversationId: id, clientId: randomUUID(), text, writtenAt });
     },

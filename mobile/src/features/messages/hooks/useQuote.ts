@@ -15,6 +15,6 @@ export function useQuote(quote: unknown, other: MemberCard | null | undefined) {
     if (!kind || !other) return;
     const signal = other.signals[kind];
     if (signal) addToThreadDraft(other.id, MESSAGES.quote(SIGNAL_LABELS[kind], signal.text));
-    navigation.setParams({ quote: undefined } as never);
+    navigation.setParams({ quote: undefined });
   }, [navigation, quote, other]);
 }

@@ -12,6 +12,7 @@ export interface Line {
   mine: boolean;
   opensDay: boolean;
   messageId?: string;
+  senderId?: string | null;
   unsent?: Unsent;
 }
 
@@ -22,7 +23,15 @@ export function linesOf(messages: ChatMessage[], unsent: Unsent[], ownId: string
     const mine = senderId === ownId;
     const before = messages[at - 1];
     const opensDay = !before || !isSameDay(before.sentAt, sentAt);
-    return { key: keyOf(mine, clientId), text, at: sentAt, mine, opensDay, messageId: id };
+    return {
+      key: keyOf(mine, clientId),
+      text,
+      at: sentAt,
+      mine,
+      opensDay,
+      messageId: id,
+      senderId,
+    };
   });
   const keys = new Set(stored.map(({ key }) => key));
   const waiting = unsent.map((each): Line => {
