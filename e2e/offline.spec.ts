@@ -114,7 +114,9 @@ test.describe('queued writes', () => {
 
     await expect.poll(() => notesOf(ana)).toEqual(['Second in line']);
     expect(keys).toEqual([keys[0], keys[0]]);
-    expect((await ben.get('/requests')).items).toMatchObject([{ message: 'Shall we talk soil?' }]);
+    expect((await ben.get('/intros?section=requests')).items).toMatchObject([
+      { message: 'Shall we talk soil?' },
+    ]);
     await expect(text(page, WILL_SEND)).toBeHidden();
     await expect(text(page, 'Something was not sent.')).toBeHidden();
   });

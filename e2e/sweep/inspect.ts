@@ -94,8 +94,9 @@ export function inspectLayout() {
     const { width, height } = target.getBoundingClientRect();
     const insideText = getComputedStyle(target).display === 'inline';
     if (!insideText && Math.min(width, height) < 47.5) report('Target under 48', target);
-    if (target.matches('textarea') && target.scrollHeight > target.clientHeight + 2)
-      report('Clipped field', target);
+    // The pinned message box stops growing on purpose, and scrolls.
+    const grows = target.matches('textarea') && getComputedStyle(target).maxHeight === 'none';
+    if (grows && target.scrollHeight > target.clientHeight + 2) report('Clipped field', target);
   }
 
   const areas = all('div').filter(box => scrolls(getComputedStyle(box).overflowY));

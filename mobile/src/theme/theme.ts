@@ -13,18 +13,18 @@ interface TypeSpec {
   leading: number;
   strong?: boolean;
   maxScale?: number;
-  /** Keeps its spacing, so that it fits its bar. */
-  tight?: boolean;
+  /** Its own letter spacing, whatever is chosen, so that its words stay whole. */
+  tracking?: number;
 }
 
 const TYPE = {
-  title: { size: 30, leading: 1.25, strong: true, maxScale: 2 },
+  title: { size: 30, leading: 1.25, strong: true, maxScale: 2, tracking: -0.02 },
   heading: { size: 22, leading: 1.3, strong: true },
   signal: { size: 19, leading: 1.5 },
   body: { size: 18, leading: 1.5 },
   label: { size: 16, leading: 1.5 },
   time: { size: 14, leading: 1.5 },
-  tab: { size: 14, leading: 1.3, maxScale: 2, tight: true },
+  tab: { size: 14, leading: 1.3, maxScale: 2, tracking: 0 },
 } satisfies Record<string, TypeSpec>;
 
 export type Variant = keyof typeof TYPE;
@@ -60,12 +60,12 @@ export function buildTheme(choices: ReadingChoices, system: SystemReading) {
 
   const type = mapValues(TYPE, (spec: TypeSpec) => {
     const fontSize = Math.round(spec.size * Math.min(scale, spec.maxScale ?? MAX_SCALE));
-    const { leading, tracking } = SPACING[spec.tight ? 'normal' : choices.spacing];
+    const { leading, tracking } = SPACING[spec.tracking === undefined ? choices.spacing : 'normal'];
     return {
       ...(spec.strong ? weights.strong : weights.plain),
       fontSize,
       lineHeight: Math.ceil(fontSize * (spec.leading + leading)),
-      letterSpacing: fontSize * tracking,
+      letterSpacing: fontSize * (spec.tracking ?? tracking),
     } satisfies TextStyle;
   });
 

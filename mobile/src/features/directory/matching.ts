@@ -11,14 +11,13 @@ export interface Narrowing {
 
 const termsIn = (signals: SignalSet, kind: SignalKind) => indexTerms(signals[kind]?.text ?? '');
 
-/** What a row shows: the signals that hold a searched word, or else the member's first signal. */
+/** What a row shows: the signals that hold a searched word, or else what they build and need. */
 export function signalsToShow(signals: SignalSet, { q, kind: only }: Narrowing): SignalSet {
   const wanted = queryTerms(q);
   const matched = (only ? [only] : SIGNAL_KINDS).filter(kind =>
     wanted.some(start => termsIn(signals, kind).some(term => term.startsWith(start))),
   );
-  const first = SIGNAL_KINDS.filter(kind => signals[kind]).slice(0, 1);
-  return pick(signals, matched.length > 0 ? matched : first);
+  return pick(signals, matched.length > 0 ? matched : ['workingOn', 'needNow']);
 }
 
 /** The server's search, on the members that the device has saved. */

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Divider, Stack } from '@shared/kit/Layout';
 import { SwitchRow } from '@shared/kit/Rows';
 import { showFailure } from '@shared/kit/toasts';
 import { useFromClock } from '@shared/time/useFromClock';
@@ -8,11 +7,9 @@ import { useFromClock } from '@shared/time/useFromClock';
 import { clockTime, timeLeft } from '../endTimes';
 import { setAvailableUntil, useAvailableUntil } from '../services/availability';
 import { WORDS } from '../wording';
-import { useStyles } from './NetworkingSwitch.styles';
 
 /** The countdown is the switch's description, not its name, so a screen reader does not repeat it. */
 export function NetworkingSwitch() {
-  const styles = useStyles();
   const navigation = useNavigation();
   const until = useAvailableUntil();
   const countdown = useFromClock(now => {
@@ -26,14 +23,11 @@ export function NetworkingSwitch() {
   }
 
   return (
-    <Stack gap="none" style={styles.foot}>
-      <Divider />
-      <SwitchRow
-        label={WORDS.title}
-        detail={countdown || WORDS.whenOff}
-        on={countdown !== ''}
-        onChange={turn}
-      />
-    </Stack>
+    <SwitchRow
+      label={WORDS.title}
+      detail={countdown || WORDS.whenOff}
+      on={countdown !== ''}
+      onChange={turn}
+    />
   );
 }

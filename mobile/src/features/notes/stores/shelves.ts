@@ -40,9 +40,7 @@ function watchShelves(changed: () => void) {
 }
 
 export function useShelvedNotes(): Note[] {
-  const read = useShallow<void, Record<string, Note>[]>(() =>
-    SHELVES.map(({ store }) => store.getState().notes),
-  );
-  const shelves = useSyncExternalStore(watchShelves, read);
+  const read = useShallow(() => SHELVES.map(({ store }) => store.getState().notes));
+  const shelves = useSyncExternalStore(watchShelves, () => read(undefined));
   return useMemo(() => shelves.flatMap(shelf => Object.values(shelf)), [shelves]);
 }
