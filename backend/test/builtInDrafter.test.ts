@@ -36,6 +36,14 @@ describe('a message', () => {
     expect(await write({}, { needNow: 'Who knows a lawyer?' })).toContain('“Who knows a lawyer?”');
   });
 
+  it('takes no chance word for a link', async () => {
+    const draft = await write(
+      { workingOn: 'A tax return each year' },
+      { needNow: 'Years of data' },
+    );
+    expect(draft).not.toContain(', so ');
+  });
+
   it('is written, and fits, whatever the signals', async () => {
     const text = fc.oneof(
       fc.string({ unit: 'grapheme', minLength: 1, maxLength: 140, size: 'max' }),

@@ -1,4 +1,5 @@
-import { queryTerms } from '@intro-network/contracts/search';
+import { indexTerms } from '@intro-network/contracts/search';
+import { sharedWordForms } from '@intro-network/contracts/sharedWords';
 import { SIGNAL_KINDS, type SignalKind } from '@intro-network/contracts/signals';
 import { compact, intersection, maxBy } from 'es-toolkit';
 
@@ -30,23 +31,21 @@ const CLOSINGS = {
   firstMessage: 'Would you have time for a short call this week?',
 };
 
-const EMPTY_WORDS = new Set(
-  `the and for with who has have that this from about our your are can any some someone anyone people
-   new first early help looking need working building open want into what how not their small`.split(
-    /\s+/,
-  ),
+/** Words that two signals often share by chance. They are no ground for claiming a link. */
+const CHANCE_WORDS = new Set(
+  `first two three four five six ten hour day week month year time early small open build make take
+   run book try founder customer question`
+    .split(/\s+/)
+    .flatMap(sharedWordForms),
 );
 
-/** Crude stems, enough to pair "farms" with "farming". */
-const topicsOf = (text = '') =>
-  queryTerms(text)
-    .filter(word => !EMPTY_WORDS.has(word) && !/^[a-z0-9]{1,2}$/.test(word))
-    .map(word => word.replace(/(?<=.{3})(?:ers?|ing|ed|es|e|s)$/, ''));
+const countShared = (mine = '', theirs = '') =>
+  intersection(indexTerms(theirs), sharedWordForms(mine)).filter(word => !CHANCE_WORDS.has(word))
+    .length;
 
 /** The angle whose two signals share the most words, if any share one. */
 function bestAngle({ mine, theirs }: MessageBrief): Angle | undefined {
-  const shared = (angle: Angle) =>
-    intersection(topicsOf(mine[angle.mine]), topicsOf(theirs[angle.theirs])).length;
+  const shared = (angle: Angle) => countShared(mine[angle.mine], theirs[angle.theirs]);
   return maxBy(ANGLES.filter(shared), shared);
 }
 

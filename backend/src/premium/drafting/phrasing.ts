@@ -27,6 +27,9 @@ const AS_YOU = new Map([
 const STANDS_ALONE =
   /^(?:happy|glad|keen|can|will|need|want|looking|would|who|what|how)\b|\b(?:I|[Ww]e)\b|\?|^[^\p{Script=Latin}\p{N}\p{Sc}]/iu;
 
+/** As in "Photograph the receipt and get a tax return". */
+const COMMAND = /^(?!\w+ing )[a-z]+ (?:the|your|an?) /i;
+
 /** Names that often open a signal. The time zones supply the continents and most large cities. */
 const NAMES = new Set([
   ...Intl.supportedValuesOf('timeZone').flatMap(zone => zone.split('/')),
@@ -58,7 +61,9 @@ export function clauseFor(voice: Voice, kind: SignalKind, text: string, brief: b
   const sentence = firstSentence(tighten(kind, text));
   const phrase = brief ? firstClause(sentence) : sentence;
   const mine = voice === 'mine';
-  if (STANDS_ALONE.test(phrase)) return `${mine ? 'my' : 'your'} ${QUOTED[kind]} is “${phrase}”`;
+  if (STANDS_ALONE.test(phrase) || COMMAND.test(phrase)) {
+    return `${mine ? 'my' : 'your'} ${QUOTED[kind]} is “${phrase}”`;
+  }
 
   const inline = midSentence(phrase);
   if (mine) return `I’m ${STATES[kind]} ${inline}`;
