@@ -32,6 +32,11 @@
       textarea {
         field-sizing: content;
       }
+      /* A field's ring goes round its whole box, with its icon and buttons. */
+      :is(textarea, input[dir]):focus-visible {
+        outline: none;
+      }
+      div:has(> :is(textarea, input[dir]):focus-visible),
       :focus-visible {
         outline: 3px solid var(--focus);
         outline-offset: 1px;
