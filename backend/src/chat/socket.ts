@@ -2,14 +2,16 @@ import {
   type ChatServerEvents,
   outgoingMessage,
   type SendAnswer,
+  SENDS_PER_MINUTE,
 } from '@intro-network/contracts/chat';
 import { Mutex } from 'es-toolkit';
 import type { Namespace } from 'socket.io';
 
 import { problemFor } from '../platform/http/problems';
-import { guardNamespace } from '../platform/live';
+import { minuteLimit } from '../platform/minuteLimit';
 import type { Platform } from '../platform/platform';
-import { createSendLimit } from './domain';
+import { Refusal } from '../platform/refusal';
+import { guardNamespace, isAcknowledgement } from '../platform/sockets';
 import { sendMessage } from './sending';
 import { identifySpeaker, type Speaker } from './tokens';
 
@@ -19,16 +21,16 @@ interface UncheckedEvents {
 }
 
 const conversationRoom = (id: string) => `conversation:${id}`;
-const isCallback = (given: unknown): given is (answer: SendAnswer) => void =>
-  typeof given === 'function';
 
 export function serveChatSocket({ io, log, read, announce }: Platform) {
   const namespace = io.sockets as Namespace<UncheckedEvents, ChatServerEvents, object, Speaker>;
-  const countSend = createSendLimit();
-  guardNamespace(namespace, log, token => identifySpeaker(read(), token));
+  const maySend = minuteLimit(SENDS_PER_MINUTE);
+  guardNamespace(namespace, { log, read }, identifySpeaker);
 
   async function deliver(speaker: Speaker, turn: Mutex, payload: unknown) {
-    countSend(speaker.viewerId, read().now);
+    if (!maySend(speaker.viewerId, read().now)) {
+      throw new Refusal('too_fast', 'You are sending too fast. Wait a minute and try again.');
+    }
     const outgoing = outgoingMessage.parse(payload);
 
     // One socket's messages are stored in the order in which it sent them.
@@ -53,7 +55,7 @@ export function serveChatSocket({ io, log, read, announce }: Platform) {
     const turn = new Mutex();
     void socket.join(conversationRoom(socket.data.conversationId));
     socket.on('message:send', (...given) => {
-      const acknowledge = given.find(isCallback);
+      const acknowledge: ((answer: SendAnswer) => void) | undefined = given.find(isAcknowledgement);
       deliver(socket.data, turn, given[0]).then(
         message => acknowledge?.({ message }),
         (fault: unknown) => {

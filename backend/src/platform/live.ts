@@ -1,8 +1,5 @@
 import { LIVE_NAMESPACE, type LiveChange, type LiveEvents } from '@intro-network/contracts/live';
-import type { Logger } from 'pino';
-import type { Namespace, Server, Socket } from 'socket.io';
-
-import { problemFor } from './http/problems';
+import type { Namespace, Server } from 'socket.io';
 
 export interface SocketOwner {
   viewerId: string;
@@ -12,28 +9,10 @@ export interface SocketOwner {
 const memberRoom = (id: string) => `member:${id}`;
 const sessionRoom = (id: string) => `session:${id}`;
 
-/**
- * Lets into a namespace the sockets whose token `admit` accepts, and keeps its answer as
- * `socket.data`. A refused client gets the usual problem as its error's `data`.
- */
-export function guardNamespace(
-  namespace: Namespace,
-  log: Logger,
-  admit: (token: unknown) => Promise<SocketOwner>,
-) {
-  namespace.use((socket: Socket, next) => {
-    admit(socket.handshake.auth.token)
-      .then(async owner => {
-        socket.data = owner;
-        await socket.join([memberRoom(owner.viewerId), sessionRoom(owner.sessionId)]);
-        next();
-      })
-      .catch((fault: unknown) => {
-        const { problem } = problemFor(fault, log);
-        next(Object.assign(new Error(problem.message), { data: problem }));
-      });
-  });
-}
+export const roomsOf = ({ viewerId, sessionId }: SocketOwner) => [
+  memberRoom(viewerId),
+  sessionRoom(sessionId),
+];
 
 export function createLive(io: Server) {
   const namespace: Namespace<object, LiveEvents> = io.of(LIVE_NAMESPACE);

@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
-import { Server } from 'socket.io';
 
 import { identify } from './bearer';
 import { type Clock, HOUR } from './clock';
@@ -9,12 +8,11 @@ import type { PremiumCheck } from './http/access';
 import { createApp } from './http/app';
 import { createServe } from './http/serve';
 import { forgetOldKeys } from './idempotency';
-import { createLive, guardNamespace } from './live';
+import { createLive } from './live';
 import { openRedis } from './redis';
 import type { Settings } from './settings';
+import { createSocketServer, guardNamespace } from './sockets';
 import { createTransactor, type Reading, type Work } from './work';
-
-const SOCKET_PAYLOAD_BYTES = 256 * 1024;
 
 interface Parts {
   settings: Settings;
@@ -28,15 +26,12 @@ interface Parts {
 export async function createPlatform({ settings, database, clock, log, isPremium }: Parts) {
   const redis = settings.REDIS_URL ? await openRedis(settings.REDIS_URL, log) : undefined;
   const app = await createApp(log, { trustProxy: settings.TRUST_PROXY, redis: redis?.counters });
-  const io = new Server(app.server, {
-    serveClient: false,
-    maxHttpBufferSize: SOCKET_PAYLOAD_BYTES,
-  });
+  const io = createSocketServer(app.server, clock);
   redis?.share(io);
   const read = (): Reading => ({ db: database.db, now: clock() });
 
   const live = createLive(io);
-  guardNamespace(live.namespace, log, token => identify(read(), token));
+  guardNamespace(live.namespace, { log, read }, identify);
   const { on, transact } = createTransactor(database, clock, live);
 
   app.get('/health', { schema: { hide: true } }, async () => {

@@ -63,10 +63,12 @@ function callsFor(template, { parameters = [], requestBody }, samples) {
     pathsFor(template, samples),
     valuesFor(querySchema, 'query', samples),
     bodySchema ? valuesFor(bodySchema, 'body', samples) : [undefined],
-  ]).map(([path, query, body]) => ({ url: `${path}?${new URLSearchParams(query)}`, body }));
+  ]).map(([path, query, body]) => ({ path, query, body }));
 }
 
-/** Copies every table, and returns the function that puts them back. */
+export const urlOf = ({ path, query }) => `${path}?${new URLSearchParams(query)}`;
+
+/** Copies every table. `restore` puts them back, and `changedTables` names those that differ. */
 async function snapshot(db) {
   const { rows: tables } = await db.execute(sql`
     select table_name as name, string_agg(quote_ident(column_name), ', ') as columns
@@ -79,12 +81,20 @@ async function snapshot(db) {
     'create schema kept',
     ({ name, columns }) => `create table kept."${name}" as select ${columns} from "${name}";`,
   );
-  return () =>
+  const comparisons = tables.map(({ name, columns }) => {
+    const rowsOf = table =>
+      `(select array_agg(line order by line) from (select row(${columns})::text as line from ${table}) lines)`;
+    return `select '${name}' as name where ${rowsOf(`"${name}"`)} is distinct from ${rowsOf(`kept."${name}"`)}`;
+  });
+  const changedTables = async () =>
+    (await db.execute(sql.raw(comparisons.join(' union all ')))).rows.map(({ name }) => name);
+  const restore = () =>
     run(
       'set local session_replication_role = replica',
       ({ name, columns }) => `delete from "${name}";
         insert into "${name}" (${columns}) overriding system value select * from kept."${name}";`,
     );
+  return { restore, changedTables };
 }
 
 /**
@@ -99,18 +109,36 @@ export async function planRouteTour(community) {
       return { method, template, operation, route: `${method} ${template.replace('/api', '')}` };
     }),
   );
-  const restore = await snapshot(community.platform.read().db);
+  const { restore, changedTables } = await snapshot(community.platform.read().db);
+
+  function callsTo(route, samples) {
+    const { method, template, operation } = operations.find(each => each.route === route);
+    return callsFor(template, operation, samples).map(call => ({ method, ...call }));
+  }
+
+  async function attempt(person, call) {
+    const answer = await person.send(call.method, urlOf(call), call.body);
+    if (call.method !== 'GET' && answer.status < 300) await restore();
+    return answer;
+  }
+
+  async function firstSuccess(person, route, samples) {
+    for (const call of callsTo(route, samples)) {
+      if ((await attempt(person, call)).status < 300) return call;
+    }
+  }
+
+  const routes = operations.map(({ route }) => route);
 
   async function tour(person, samples) {
     const answers = [];
-    for (const { method, template, operation, route } of operations) {
-      for (const { url, body } of callsFor(template, operation, samples)) {
-        const { status, body: reply } = await person.send(method, url, body);
-        answers.push({ route, url, status, text: JSON.stringify(reply) });
-        if (method !== 'GET' && status < 300) await restore();
+    for (const route of routes) {
+      for (const call of callsTo(route, samples)) {
+        const { status, body } = await attempt(person, call);
+        answers.push({ route, url: urlOf(call), status, text: JSON.stringify(body) });
       }
     }
     return answers;
   }
-  return { routes: operations.map(({ route }) => route), tour };
+  return { routes, tour, callsTo, attempt, firstSuccess, restore, changedTables };
 }

@@ -8,6 +8,7 @@ import { writeOnce } from '../idempotency';
 import { notFound } from '../refusal';
 import type { Reading, Transactor, Work } from '../work';
 import { type PremiumCheck, requireAccess } from './access';
+import { requireShallow } from './nesting';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -102,6 +103,7 @@ export function createServe({ app, read, transact, isPremium }: Wiring) {
         if (params && !params.safeParse(request.params).success) throw notFound('item');
       },
       preValidation(request, _reply, next) {
+        requireShallow(request.body);
         if (body) request.body ??= {};
         next();
       },
