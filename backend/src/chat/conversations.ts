@@ -1,11 +1,11 @@
 import type { ConversationDetails, ChatListing } from '@intro-network/contracts/chat';
-import { type Page, type PageQuery, recordId } from '@intro-network/contracts/common';
-import { and, desc, eq, gt, lt, or, sql } from 'drizzle-orm';
+import type { Page, PageQuery } from '@intro-network/contracts/common';
+import { and, eq, gt, lt, or, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
-import * as z from 'zod';
 
 import { faceColumns, loadCards, toFace, visibleTo } from '../members/cards';
-import { readCursor, toPage } from '../platform/paging';
+import { byTime, timeKeyOf } from '../platform/keyset';
+import { toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { conversations, conversationSides as sides, messages } from '../platform/tables/chat';
 import { members } from '../platform/tables/members';
@@ -13,8 +13,6 @@ import { blocks } from '../platform/tables/relations';
 import type { ReadingAs, WorkAs } from '../platform/work';
 import { mayTalk } from './conditions';
 import { lastLineOf } from './domain';
-
-const listKey = z.tuple([z.int().min(0).max(Date.UTC(9999, 0)), recordId]);
 
 const itsConversation = eq(conversations.id, sides.conversationId);
 const hasUnread = gt(conversations.lastSeq, sides.readSeq);
@@ -32,7 +30,7 @@ export async function listConversations(
   { db, viewerId }: ReadingAs,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ChatListing>> {
-  const key = readCursor(cursor, listKey);
+  const { orderBy, resume } = byTime(cursor, sides.activeAt, sides.conversationId);
   const rows = await db
     .select({
       ...basics,
@@ -47,21 +45,14 @@ export async function listConversations(
       messages,
       and(eq(messages.conversationId, conversations.id), eq(messages.seq, conversations.lastSeq)),
     )
-    .where(
-      and(
-        eq(sides.memberId, viewerId),
-        key &&
-          sql`(${sides.activeAt}, ${sides.conversationId})
-            < (${new Date(key[0]).toISOString()}, ${key[1]})`,
-      ),
-    )
-    .orderBy(desc(sides.activeAt), desc(sides.conversationId))
+    .where(and(eq(sides.memberId, viewerId), resume))
+    .orderBy(...orderBy)
     .limit(limit + 1);
 
   return toPage(
     rows,
     limit,
-    row => [row.activeAt.getTime(), row.id],
+    row => timeKeyOf(row.activeAt, row.id),
     ({ activeAt, other, last, ...rest }) => ({
       ...rest,
       other: other && toFace(other),

@@ -3,7 +3,7 @@ import type { LoggedAction } from '@intro-network/contracts/curation';
 import { eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import { newestFirst } from '../platform/newestFirst';
+import { byTime } from '../platform/keyset';
 import { toPage } from '../platform/paging';
 import { curatorActions } from '../platform/tables/curation';
 import { events } from '../platform/tables/events';
@@ -25,7 +25,7 @@ export async function readLog(
   { db }: Reading,
   { cursor, limit }: PageQuery,
 ): Promise<Page<LoggedAction>> {
-  const { older, order, keyOf } = newestFirst(cursor, curatorActions.at, curatorActions.id);
+  const { orderBy, resume, keyOf } = byTime(cursor, curatorActions.at, curatorActions.id);
   const rows = await db
     .select({
       id: curatorActions.id,
@@ -40,8 +40,8 @@ export async function readLog(
     .leftJoin(curator, eq(curator.id, curatorActions.curatorId))
     .leftJoin(members, eq(members.id, curatorActions.memberId))
     .leftJoin(events, eq(events.id, curatorActions.recordId))
-    .where(older)
-    .orderBy(...order)
+    .where(resume)
+    .orderBy(...orderBy)
     .limit(limit + 1);
   return toPage(rows, limit, keyOf, row => ({ ...row, at: row.at.toISOString() }));
 }

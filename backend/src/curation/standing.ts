@@ -1,19 +1,16 @@
-import { type Page, recordId } from '@intro-network/contracts/common';
+import type { Page } from '@intro-network/contracts/common';
 import type { MemberStanding, StandingQuery } from '@intro-network/contracts/curation';
-import { storableString } from '@intro-network/contracts/text';
 import { and, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
-import * as z from 'zod';
 
 import { entitledAt } from '../entitlements/application';
 import { searchQuery } from '../members/searchIndex';
-import { readCursor, toPage } from '../platform/paging';
+import { byName } from '../platform/keyset';
+import { toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { curators } from '../platform/tables/curation';
 import { members } from '../platform/tables/members';
 import { entitlements } from '../platform/tables/premium';
 import type { Reading, Work } from '../platform/work';
-
-const position = z.tuple([storableString('The name'), recordId]);
 
 const FILTERS = {
   curators: isNotNull(curators.memberId),
@@ -26,7 +23,7 @@ export async function findMembers(
   { db, now }: Reading,
   { q, only, cursor, limit }: StandingQuery,
 ): Promise<Page<MemberStanding>> {
-  const last = readCursor(cursor, position);
+  const { orderBy, resume, keyOf } = byName(cursor);
   const rows = await db
     .select({
       id: members.id,
@@ -45,22 +42,17 @@ export async function findMembers(
       and(
         only ? FILTERS[only] : or(ne(members.name, ''), FILTERS.curators),
         q ? sql`${members.searchForMembers} @@ ${searchQuery(q, 'details')}::tsquery` : undefined,
-        last && sql`(${members.name}, ${members.id}) > (${last[0]}, ${last[1]})`,
+        resume,
       ),
     )
-    .orderBy(members.name, members.id)
+    .orderBy(...orderBy)
     .limit(limit + 1);
 
-  return toPage(
-    rows,
-    limit,
-    ({ name, id }) => [name, id],
-    row => ({
-      ...row,
-      joinedAt: row.joinedAt.toISOString(),
-      premiumUntil: row.premiumUntil?.toISOString() ?? null,
-    }),
-  );
+  return toPage(rows, limit, keyOf, row => ({
+    ...row,
+    joinedAt: row.joinedAt.toISOString(),
+    premiumUntil: row.premiumUntil?.toISOString() ?? null,
+  }));
 }
 
 /** Locks the member whom a curator is acting on. */

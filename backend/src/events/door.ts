@@ -4,6 +4,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { faceColumns, toFace, visibleTo } from '../members/cards';
 import { searchQuery } from '../members/searchIndex';
+import { byName } from '../platform/keyset';
 import { toPage } from '../platform/paging';
 import { notFound, Refusal } from '../platform/refusal';
 import { eventHosts, rsvps } from '../platform/tables/events';
@@ -11,7 +12,6 @@ import { members } from '../platform/tables/members';
 import type { ReadingAs, WorkAs } from '../platform/work';
 import { announceRoom } from './announcing';
 import { admit, type EventRow, requirePublished } from './domain';
-import { byName } from './order';
 import { loadEvent, rsvpOf } from './records';
 
 async function requireHost({ db, viewerId }: ReadingAs, event: EventRow) {

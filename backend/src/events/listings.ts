@@ -6,6 +6,7 @@ import { groupBy } from 'es-toolkit';
 
 import { cardColumns, faceColumns, toCard, toFace, visibleTo } from '../members/cards';
 import { after, HOUR } from '../platform/clock';
+import { byName, type Direction } from '../platform/keyset';
 import { toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { eventHosts, events, rsvps } from '../platform/tables/events';
@@ -13,7 +14,7 @@ import { members } from '../platform/tables/members';
 import type { ReadingAs } from '../platform/work';
 import { connectedPair } from '../relations/conditions';
 import { requirePublished, toFacts } from './domain';
-import { byName, byTime } from './order';
+import { byEventTime } from './order';
 import { loadEvent } from './records';
 
 const selectEvents = ({ db, viewerId }: ReadingAs) =>
@@ -77,10 +78,10 @@ async function listingMaker(reading: ReadingAs, rows: Row[]) {
 async function listWhere(
   reading: ReadingAs,
   { cursor, limit }: PageQuery,
-  direction: Parameters<typeof byTime>[1],
+  direction: Direction,
   ...conditions: SQL[]
 ) {
-  const { orderBy, resume, keyOf } = byTime('startsAt', direction, cursor);
+  const { orderBy, resume, keyOf } = byEventTime('startsAt', direction, cursor);
   const rows = await selectEvents(reading)
     .where(and(...conditions, resume))
     .orderBy(...orderBy)

@@ -6,7 +6,7 @@ import { notFound } from '../platform/refusal';
 import { events, rsvps } from '../platform/tables/events';
 import { members } from '../platform/tables/members';
 import type { Reading } from '../platform/work';
-import { byTime } from './order';
+import { byEventTime } from './order';
 import { toSubmission } from './submissions';
 
 const going = eq(rsvps.eventId, events.id);
@@ -40,7 +40,7 @@ export async function listForCurator(reading: Reading, filter: EventFilter) {
   const { status, when, cursor, limit } = filter;
   const [direction, compare] =
     when === 'ended' ? (['latestFirst', lte] as const) : (['earliestFirst', gt] as const);
-  const { orderBy, resume, keyOf } = byTime('startsAt', direction, cursor);
+  const { orderBy, resume, keyOf } = byEventTime('startsAt', direction, cursor);
   const rows = await selectEvents(reading)
     .where(
       and(status && eq(events.status, status), when && compare(events.endsAt, reading.now), resume),

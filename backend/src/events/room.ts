@@ -3,13 +3,13 @@ import type { Attendee } from '@intro-network/contracts/events';
 import { and, eq, isNotNull, or } from 'drizzle-orm';
 
 import { cardColumns, toCard, visibleTo } from '../members/cards';
+import { byName } from '../platform/keyset';
 import { toPage } from '../platform/paging';
 import { rsvps } from '../platform/tables/events';
 import { connectRequests, requestPendingAt } from '../platform/tables/introductions';
 import { members } from '../platform/tables/members';
 import type { ReadingAs } from '../platform/work';
 import { requireRoomAccess } from './domain';
-import { byName } from './order';
 import { loadEvent, rsvpOf } from './records';
 
 /** My pending requests, either way, by the other member's id. */

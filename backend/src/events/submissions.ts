@@ -8,7 +8,7 @@ import { toPage } from '../platform/paging';
 import { events } from '../platform/tables/events';
 import type { ReadingAs, Work, WorkAs } from '../platform/work';
 import { type EventRow, requireFutureSpan, toFacts } from './domain';
-import { byTime } from './order';
+import { byEventTime } from './order';
 import { toColumns } from './records';
 
 export const toSubmission = (event: EventRow): Submission => ({
@@ -30,7 +30,7 @@ export async function submitEvent({ db, now, viewerId, announce }: WorkAs, detai
 }
 
 export async function listMySubmissions({ db, viewerId }: ReadingAs, { cursor, limit }: PageQuery) {
-  const { orderBy, resume, keyOf } = byTime('createdAt', 'latestFirst', cursor);
+  const { orderBy, resume, keyOf } = byEventTime('createdAt', 'latestFirst', cursor);
   const rows = await db
     .select({ event: events })
     .from(events)

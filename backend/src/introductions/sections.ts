@@ -1,23 +1,12 @@
-import { type Page, recordId } from '@intro-network/contracts/common';
+import type { Page } from '@intro-network/contracts/common';
 import type { IntroSection, SectionItem, SectionQuery } from '@intro-network/contracts/intros';
-import {
-  and,
-  desc,
-  eq,
-  gt,
-  isNotNull,
-  isNull,
-  or,
-  type SQL,
-  sql,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { compact, orderBy } from 'es-toolkit';
-import * as z from 'zod';
 
 import { loadCards, visibleTo } from '../members/cards';
 import { after, DAY } from '../platform/clock';
-import { readCursor, toPage } from '../platform/paging';
+import { byTime, timeKeyOf } from '../platform/keyset';
+import { toPage } from '../platform/paging';
 import { connectRequests, intros, requestPendingAt } from '../platform/tables/introductions';
 import { members } from '../platform/tables/members';
 import type { ReadingAs } from '../platform/work';
@@ -27,10 +16,6 @@ import { counterpartIn, introTime, viewIntro, viewRequest } from './views';
 
 /** A closed item leaves its list this long after its expiry date, however and whenever it closed. */
 const LINGER = 7 * DAY;
-const LAST_TIME = Date.UTC(9999, 0);
-
-const sortKey = z.tuple([z.int().min(0).max(LAST_TIME), recordId]);
-type SortKey = z.infer<typeof sortKey>;
 
 /** Which requests and which intros a section holds. */
 function contentsOf({ viewerId, now }: ReadingAs, section: IntroSection) {
@@ -74,27 +59,26 @@ function contentsOf({ viewerId, now }: ReadingAs, section: IntroSection) {
 const allVisible = (viewerId: string, people: SQLWrapper[]) =>
   sql`not exists (select from ${members} where ${members.id} in ${people} and not ${visibleTo(viewerId)})`;
 
-const before = (time: SQLWrapper, id: SQLWrapper, key?: SortKey) =>
-  key && sql`(${time}, ${id}) < (${new Date(key[0]).toISOString()}, ${key[1]})`;
-
-function newestRequests({ db, viewerId }: ReadingAs, which: SQL, limit: number, key?: SortKey) {
+function newestRequests({ db, viewerId }: ReadingAs, which: SQL, limit: number, cursor?: string) {
   const { id, createdAt, fromId, toId } = connectRequests;
+  const page = byTime(cursor, createdAt, id);
   return db
     .select()
     .from(connectRequests)
-    .where(and(which, before(createdAt, id, key), allVisible(viewerId, [fromId, toId])))
-    .orderBy(desc(createdAt), desc(id))
+    .where(and(which, page.resume, allVisible(viewerId, [fromId, toId])))
+    .orderBy(...page.orderBy)
     .limit(limit);
 }
 
-function newestIntros({ db, viewerId }: ReadingAs, which: SQL, limit: number, key?: SortKey) {
+function newestIntros({ db, viewerId }: ReadingAs, which: SQL, limit: number, cursor?: string) {
   const time = sql`coalesce(${intros.proposedAt}, ${intros.createdAt})`;
+  const page = byTime(cursor, time, intros.id);
   const people = [intros.introducerId, intros.personAId, intros.personBId];
   return db
     .select()
     .from(intros)
-    .where(and(which, before(time, intros.id, key), allVisible(viewerId, people)))
-    .orderBy(desc(time), desc(intros.id))
+    .where(and(which, page.resume, allVisible(viewerId, people)))
+    .orderBy(...page.orderBy)
     .limit(limit);
 }
 
@@ -103,11 +87,10 @@ export async function listSection(
   reading: ReadingAs,
   { section, cursor, limit }: SectionQuery,
 ): Promise<Page<SectionItem>> {
-  const key = readCursor(cursor, sortKey);
   const which = contentsOf(reading, section);
   const [requestRows = [], introRows = []] = await Promise.all([
-    which.requests && newestRequests(reading, which.requests, limit + 1, key),
-    which.intros && newestIntros(reading, which.intros, limit + 1, key),
+    which.requests && newestRequests(reading, which.requests, limit + 1, cursor),
+    which.intros && newestIntros(reading, which.intros, limit + 1, cursor),
   ]);
   const people = [
     ...requestRows.map(request => counterpartIn(request, reading.viewerId)),
@@ -131,7 +114,7 @@ export async function listSection(
   const { items, nextCursor } = toPage(
     orderBy(rows, ['at', 'id'], ['desc', 'desc']),
     limit,
-    ({ at, id }): SortKey => [at.getTime(), id],
+    ({ at, id }) => timeKeyOf(at, id),
     ({ view }) => view,
   );
   return { items: compact(items), nextCursor };

@@ -1,19 +1,14 @@
-import { type PageQuery, recordId } from '@intro-network/contracts/common';
+import type { PageQuery } from '@intro-network/contracts/common';
 import type { Note } from '@intro-network/contracts/notes';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
-import * as z from 'zod';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 
 import { faceColumns, toFace, visibleTo } from '../members/cards';
-import { readCursor, toPage } from '../platform/paging';
+import { byTime, timeKeyOf } from '../platform/keyset';
+import { toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { members } from '../platform/tables/members';
 import { notes } from '../platform/tables/notes';
 import type { ReadingAs } from '../platform/work';
-
-const notePosition = z.tuple([
-  z.iso.datetime().refine(at => new Date(at).getTime() >= 0),
-  recordId,
-]);
 
 /** The only query that reads notes, so no caller can leave out the owner. */
 async function ownNotes({ db, viewerId }: ReadingAs, which: SQL | undefined, limit: number) {
@@ -38,12 +33,11 @@ async function ownNotes({ db, viewerId }: ReadingAs, which: SQL | undefined, lim
 }
 
 export async function listNotes(reading: ReadingAs, { cursor, limit }: PageQuery) {
-  const last = readCursor(cursor, notePosition);
-  const older = last && sql`(${notes.createdAt}, ${notes.id}) < (${last[0]}, ${last[1]})`;
+  const { resume } = byTime(cursor, notes.createdAt, notes.id);
   return toPage(
-    await ownNotes(reading, older, limit + 1),
+    await ownNotes(reading, resume, limit + 1),
     limit,
-    note => [note.createdAt, note.id],
+    note => timeKeyOf(new Date(note.createdAt), note.id),
     note => note,
   );
 }

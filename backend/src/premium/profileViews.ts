@@ -1,11 +1,11 @@
-import { type Page, type PageQuery, recordId } from '@intro-network/contracts/common';
+import type { Page, PageQuery } from '@intro-network/contracts/common';
 import type { ProfileViewer } from '@intro-network/contracts/premium';
-import { and, desc, eq, gt, notExists, sql } from 'drizzle-orm';
+import { and, eq, gt, notExists } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import * as z from 'zod';
 
 import { cardColumns, requireCard, toCard, visibleTo } from '../members/cards';
-import { readCursor, toPage } from '../platform/paging';
+import { byTime, timeKeyOf } from '../platform/keyset';
+import { toPage } from '../platform/paging';
 import { members } from '../platform/tables/members';
 import { profileViews } from '../platform/tables/premium';
 import type { ReadingAs, WorkAs } from '../platform/work';
@@ -24,7 +24,6 @@ export async function recordView(work: WorkAs, viewedId: string) {
   return {};
 }
 
-const viewKey = z.object({ at: z.int().min(0).max(Date.UTC(9999, 0)), id: recordId });
 const laterViews = alias(profileViews, 'later_views');
 
 /** Each visitor once, at their latest visit. */
@@ -34,7 +33,7 @@ export async function listViewers(
 ): Promise<Page<ProfileViewer>> {
   const { db, viewerId: me } = reading;
   const { viewerId, viewedId, viewedAt, day } = profileViews;
-  const last = readCursor(cursor, viewKey);
+  const { orderBy, resume } = byTime(cursor, viewedAt, viewerId);
   const laterView = db
     .select({ day: laterViews.day })
     .from(laterViews)
@@ -46,21 +45,14 @@ export async function listViewers(
     .select({ ...cardColumns(me), viewedAt })
     .from(profileViews)
     .innerJoin(members, eq(members.id, viewerId))
-    .where(
-      and(
-        eq(viewedId, me),
-        visibleTo(me),
-        notExists(laterView),
-        last && sql`(${viewedAt}, ${viewerId}) < (${new Date(last.at).toISOString()}, ${last.id})`,
-      ),
-    )
-    .orderBy(desc(viewedAt), desc(viewerId))
+    .where(and(eq(viewedId, me), visibleTo(me), notExists(laterView), resume))
+    .orderBy(...orderBy)
     .limit(limit + 1);
 
   return toPage(
     rows,
     limit,
-    row => ({ at: row.viewedAt.getTime(), id: row.id }),
+    row => timeKeyOf(row.viewedAt, row.id),
     row => ({ ...toCard(reading, row), viewedAt: row.viewedAt.toISOString() }),
   );
 }

@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@intro-network/contracts/common';
 import type { BlockedMember } from '@intro-network/contracts/safety';
 import { and, eq } from 'drizzle-orm';
 
-import { newestFirst } from '../platform/newestFirst';
+import { byTime } from '../platform/keyset';
 import { toPage } from '../platform/paging';
 import { members } from '../platform/tables/members';
 import { blocks } from '../platform/tables/relations';
@@ -28,13 +28,13 @@ export async function listBlocked(
   { db, viewerId }: ReadingAs,
   { cursor, limit }: PageQuery,
 ): Promise<Page<BlockedMember>> {
-  const { older, order, keyOf } = newestFirst(cursor, blocks.createdAt, blocks.blockedId);
+  const { orderBy, resume, keyOf } = byTime(cursor, blocks.createdAt, blocks.blockedId);
   const rows = await db
     .select({ id: members.id, name: members.name, at: blocks.createdAt })
     .from(blocks)
     .innerJoin(members, eq(members.id, blocks.blockedId))
-    .where(and(eq(blocks.blockerId, viewerId), older))
-    .orderBy(...order)
+    .where(and(eq(blocks.blockerId, viewerId), resume))
+    .orderBy(...orderBy)
     .limit(limit + 1);
   return toPage(rows, limit, keyOf, ({ at, ...member }) => ({
     ...member,

@@ -4,7 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { logCuratorAction } from '../curation/log';
-import { newestFirst } from '../platform/newestFirst';
+import { byTime } from '../platform/keyset';
 import { toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { messages } from '../platform/tables/chat';
@@ -22,7 +22,7 @@ export async function listReports(
   { db, viewerId }: ReadingAs,
   { status, cursor, limit }: PageQuery & { status: ReportProgress },
 ): Promise<Page<ReportForReview>> {
-  const { older, order, keyOf } = newestFirst(cursor, reports.createdAt, reports.id);
+  const { orderBy, resume, keyOf } = byTime(cursor, reports.createdAt, reports.id);
   const rows = await db
     .select({
       id: reports.id,
@@ -37,8 +37,8 @@ export async function listReports(
     .leftJoin(reporter, eq(reporter.id, reports.reporterId))
     .leftJoin(subject, eq(subject.id, reports.subjectId))
     .leftJoin(messages, eq(messages.id, reports.messageId))
-    .where(and(eq(reports.status, status), notAbout(viewerId), older))
-    .orderBy(...order)
+    .where(and(eq(reports.status, status), notAbout(viewerId), resume))
+    .orderBy(...orderBy)
     .limit(limit + 1);
 
   return toPage(rows, limit, keyOf, ({ at, subject, ...report }) => ({

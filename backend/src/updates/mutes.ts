@@ -1,11 +1,10 @@
-import { type Page, type PageQuery, recordId } from '@intro-network/contracts/common';
+import type { Page, PageQuery } from '@intro-network/contracts/common';
 import type { MutedMember } from '@intro-network/contracts/feed';
-import { storableString } from '@intro-network/contracts/text';
 import { and, eq, sql } from 'drizzle-orm';
-import * as z from 'zod';
 
 import { faceColumns, requireCard, toFace, visibleTo } from '../members/cards';
-import { readCursor, toPage } from '../platform/paging';
+import { byName } from '../platform/keyset';
+import { toPage } from '../platform/paging';
 import { Refusal } from '../platform/refusal';
 import { members } from '../platform/tables/members';
 import { mutes } from '../platform/tables/updates';
@@ -36,30 +35,17 @@ export async function unmute({ db, viewerId, announce }: WorkAs, mutedId: string
   return {};
 }
 
-const nameAndId = z.tuple([storableString('The name'), recordId]);
-
 export async function listMuted(
   { db, viewerId }: ReadingAs,
   { cursor, limit }: PageQuery,
 ): Promise<Page<MutedMember>> {
-  const last = readCursor(cursor, nameAndId);
+  const { orderBy, resume, keyOf } = byName(cursor);
   const rows = await db
     .select({ ...faceColumns, headline: members.headline })
     .from(mutes)
     .innerJoin(members, eq(members.id, mutes.mutedId))
-    .where(
-      and(
-        eq(mutes.memberId, viewerId),
-        visibleTo(viewerId),
-        last && sql`(${members.name}, ${members.id}) > (${last[0]}, ${last[1]})`,
-      ),
-    )
-    .orderBy(members.name, members.id)
+    .where(and(eq(mutes.memberId, viewerId), visibleTo(viewerId), resume))
+    .orderBy(...orderBy)
     .limit(limit + 1);
-  return toPage(
-    rows,
-    limit,
-    ({ name, id }) => [name, id],
-    row => ({ ...toFace(row), headline: row.headline }),
-  );
+  return toPage(rows, limit, keyOf, row => ({ ...toFace(row), headline: row.headline }));
 }
