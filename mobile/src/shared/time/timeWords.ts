@@ -10,10 +10,10 @@ const dayAndMonth = (at: string, now: number) =>
 /** "5 min ago", "2 h ago", "3 days ago", and past a month the date. */
 export function ageOf(at: string, now: number): string {
   const minutes = Math.floor((now - Date.parse(at)) / 60_000);
-  const days = differenceInCalendarDays(now, at);
+  const days = Math.floor(minutes / 1440);
   if (minutes < 1) return COMMON.justNow;
   if (minutes < 60) return `${minutes} min ago`;
-  if (minutes < 1440 || days < 1) return `${Math.floor(minutes / 60)} h ago`;
+  if (days < 1) return `${Math.floor(minutes / 60)} h ago`;
   if (days <= 30) return `${days} ${days === 1 ? 'day' : 'days'} ago`;
   return dayAndMonth(at, now);
 }
