@@ -44,6 +44,11 @@ describe('errors', () => {
   });
 });
 
+it('takes an empty query parameter as one left out', async () => {
+  expect(await member.get('/feed?kind=&cursor=&limit=')).toEqual(await member.get('/feed'));
+  expect(await member.get('/members?q=&available=')).toEqual(await member.get('/members'));
+});
+
 it('is healthy, and describes every endpoint in its OpenAPI document', async () => {
   expect((await fetch(`${community.origin}/health`)).status).toBe(200);
   const { paths } = await community.nobody.get('/openapi.json');

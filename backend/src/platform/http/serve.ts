@@ -104,6 +104,8 @@ export function createServe({ app, read, transact, isPremium }: Wiring) {
       },
       preValidation(request, _reply, next) {
         requireShallow(request.body);
+        if (query)
+          request.query = pickBy(request.query as Record<string, unknown>, value => value !== '');
         if (body) request.body ??= {};
         next();
       },
