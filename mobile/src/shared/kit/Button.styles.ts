@@ -1,16 +1,16 @@
 import { themedStyles } from '@theme/look';
 import { MIN_SIZE, RADIUS, SPACE } from '@theme/tokens';
 
-export const useStyles = themedStyles(({ colours }) => ({
+export const useStyles = themedStyles(({ colours, stacked }) => ({
   button: {
     alignItems: 'center',
     borderRadius: RADIUS.button,
     flexDirection: 'row',
     gap: 6,
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: stacked ? SPACE.sm : SPACE.md,
     paddingVertical: SPACE.sm,
   },
-  full: { minHeight: MIN_SIZE.button, paddingHorizontal: SPACE.lg },
+  full: { minHeight: MIN_SIZE.button, paddingHorizontal: stacked ? SPACE.xs : SPACE.lg },
   grow: { flexGrow: 1 },
   primary: { backgroundColor: colours.action },
   secondary: { borderColor: colours.action, borderWidth: 1.5 },
