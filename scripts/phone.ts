@@ -2,14 +2,32 @@
 // server on the machine that its code came from.
 import { spawn } from 'node:child_process';
 
-const env = { HOST: '0.0.0.0', PORT: '3000', ...process.env };
+import { lanNetwork } from 'lan-network';
+
+const { PORT = '3000', REACT_NATIVE_PACKAGER_HOSTNAME: given } = process.env;
+const address = given ?? (await lanNetwork()).address;
+
+const env = {
+  HOST: '0.0.0.0',
+  PORT,
+  // Invite and reset links must name an address that a phone can reach.
+  PUBLIC_URL: `http://${address}:${PORT}`,
+  BILLING: 'sandbox',
+  ...process.env,
+};
 const server = spawn(process.execPath, ['backend/dist/cli.mjs', ...process.argv.slice(2)], {
   env,
   stdio: ['ignore', 'inherit', 'inherit'],
 });
 const expo = spawn(process.execPath, ['../node_modules/expo/bin/cli', 'start', '--lan'], {
   cwd: 'mobile',
-  env: { ...env, EXPO_PUBLIC_SERVER_PORT: env.PORT, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  env: {
+    ...process.env,
+    REACT_NATIVE_PACKAGER_HOSTNAME: address,
+    EXPO_PUBLIC_SERVER_PORT: PORT,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+  },
   stdio: 'inherit',
 });
 

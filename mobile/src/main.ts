@@ -1,3 +1,5 @@
+import './core/device/plainHttp';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from './App';

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { useState } from 'react';
@@ -9,7 +9,10 @@ import type { DateTimeInputProps } from './dateTimeInputProps';
 const STORED = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 const SHOWN = { date: 'EEE d MMM yyyy', time: 'HH:mm' };
 
-/** Android's picker is a dialog, which closes itself. The one on iOS stays until its button is pressed again. */
+/**
+ * Android's picker is a dialog, opened by a call: as a component it would go back to `value` at every
+ * render. The one on iOS stays until its button is pressed again.
+ */
 export function DateTimeInput({
   part,
   label,
@@ -23,26 +26,22 @@ export function DateTimeInput({
   const shown = value ? format(chosen, SHOWN[part]) : prompt;
   const choose = (picked: Date) => onChange(format(picked, STORED[part]));
 
+  const picker = {
+    mode: part,
+    value: chosen,
+    onValueChange: (_: unknown, picked: Date) => choose(picked),
+  };
+
   function toggle() {
-    if (!value && Platform.OS === 'ios') choose(chosen);
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
+    if (!value) choose(chosen);
     setOpen(!open);
   }
 
   return (
     <>
       {opener(shown, `${label}, ${shown}`, toggle)}
-      {open && (
-        <DateTimePicker
-          mode={part}
-          value={chosen}
-          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_, picked) => {
-            setOpen(Platform.OS === 'ios');
-            choose(picked);
-          }}
-        />
-      )}
+      {open && <DateTimePicker {...picker} display="spinner" />}
     </>
   );
 }

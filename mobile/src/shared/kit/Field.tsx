@@ -6,10 +6,12 @@ import {
   type ReactNode,
   type Ref,
   use,
+  useEffect,
   useId,
 } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { speak } from '@core/device/speak';
 import { useLook } from '@theme/look';
 
 import { COMMON } from '../wording';
@@ -37,6 +39,11 @@ export function FieldFrame(
 ) {
   const ownId = useId();
   const { label, hint, error, labelHidden, id = ownId, counter, children } = props;
+  // A phone's screen reader does not read an alert by itself.
+  useEffect(() => {
+    if (error) speak(error);
+  }, [error]);
+
   return (
     <Stack gap="xs">
       {!labelHidden && (

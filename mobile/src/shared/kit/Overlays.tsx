@@ -1,9 +1,10 @@
 import { useEffect, useId } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
 
+import { Layer } from '@core/device/Layer';
 import { SPACE } from '@theme/tokens';
 
 import { COMMON } from '../wording';
@@ -15,15 +16,18 @@ import { useStyles } from './Overlays.styles';
 import { resumeToast } from './toasts';
 import { Words } from './Words';
 
-function Dialog() {
+function Dialog({ nested }: { nested?: boolean }) {
   const styles = useStyles();
   const question = useQuestion(({ open }) => open);
   if (!question) return null;
   const cancel = () => question.answer(false);
 
   return (
-    <Modal transparent statusBarTranslucent onRequestClose={cancel} aria-label={question.title}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+    <Layer label={question.title} nested={nested} onClose={cancel}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}>
         <Card gap="lg" style={styles.dialog}>
           <Words variant="heading">{question.title}</Words>
           {question.message && <Words>{question.message}</Words>}
@@ -35,7 +39,7 @@ function Dialog() {
           <Button kind="plain" label={COMMON.cancel} onPress={cancel} />
         </Card>
       </ScrollView>
-    </Modal>
+    </Layer>
   );
 }
 
@@ -87,7 +91,7 @@ export function Overlays({ inSheet }: { inSheet?: boolean }) {
   if (!inFront) return null;
   return (
     <>
-      <Dialog />
+      <Dialog nested={inSheet} />
       <Toast config={TOASTS} type="done" topOffset={top + SPACE.sm} swipeable={false} />
     </>
   );

@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren } from 'react';
-import { Modal, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetInput } from '@core/device/keyboard';
+import { Layer } from '@core/device/Layer';
 import { leaveScreen } from '@core/routes';
 import { useOnScreen } from '@core/useOnScreen';
 import { SPACE } from '@theme/tokens';
@@ -29,32 +30,32 @@ function Ground({ style }: Pick<ViewProps, 'style'>) {
 
 interface Props {
   title: string;
-  /** Leaves the route unless given. */
+  /** Without it the sheet is a route of its own, which closing leaves. */
   onClose?: () => void;
 }
 
 /** A sheet that is open for as long as it is mounted. Escape, Back, a drag or a tap outside closes it. */
-export function Sheet({ title, onClose = leaveScreen, children }: PropsWithChildren<Props>) {
+export function Sheet(props: PropsWithChildren<Props>) {
+  const { title, onClose = leaveScreen, children } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const asking = useQuestion(({ open }) => open !== undefined);
+  const question = useQuestion(({ open }) => open);
+  const asking = question !== undefined;
   if (!useOnScreen()) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      aria-label={title}
-      aria-hidden={asking}>
+    <Layer
+      label={title}
+      nested={!props.onClose}
+      covered={asking}
+      onClose={question ? () => question.answer(false) : onClose}>
       <GestureHandlerRootView style={styles.root}>
         <View
           style={styles.scrim}
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View style={styles.column}>
+        <View style={styles.column} aria-hidden={asking}>
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
@@ -85,6 +86,6 @@ export function Sheet({ title, onClose = leaveScreen, children }: PropsWithChild
         </View>
         <Overlays inSheet />
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }

@@ -1,0 +1,2 @@
+// Only a browser withholds anything from a page on plain HTTP.
+export {};
