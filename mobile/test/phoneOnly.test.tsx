@@ -25,6 +25,8 @@ afterEach(() => {
 });
 
 it('starts, and asks to sign in, when nothing on the device can be read', async () => {
+  // The cache's library logs the failure in development.
+  console.error.mockImplementation(() => undefined);
   mockKeychainLocked = true;
   AsyncStorage.getItem = () => Promise.reject(new Error('Row too big.'));
   await launch(undefined);
