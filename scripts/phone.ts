@@ -1,8 +1,12 @@
 // Runs the server on the local network, and Expo's dev server with its QR code. The app finds the
 // server on the machine that its code came from.
 import { spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
 
-import { lanNetwork } from 'lan-network';
+import type * as LanNetwork from 'lan-network';
+
+// Expo finds its own address with this package, which can only be required.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network') as typeof LanNetwork;
 
 const { PORT = '3000', REACT_NATIVE_PACKAGER_HOSTNAME: given } = process.env;
 const address = given ?? (await lanNetwork()).address;

@@ -1,20 +1,25 @@
 import { expect, it, jest } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { launch, world } from './support/launch';
 
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: async () => ({ granted: false }),
-  launchImageLibraryAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
 }));
 
-it('keeps the initials, and points to Settings, when photos may not be opened', async () => {
+it('without the permission, iOS points to Settings and Android still opens its picker', async () => {
   await launch(world.newcomer, '/welcome');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Amara Okafor');
   fireEvent.press(screen.getByRole('button', { name: 'Add a photo' }));
 
-  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  if (Platform.OS === 'android') {
+    await waitFor(() => expect(launchImageLibraryAsync).toHaveBeenCalled());
+  } else {
+    expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+    expect(launchImageLibraryAsync).not.toHaveBeenCalled();
+  }
   expect(screen.getByText('AO', { includeHiddenElements: true })).toBeOnTheScreen();
-  expect(launchImageLibraryAsync).not.toHaveBeenCalled();
 });

@@ -1,6 +1,7 @@
 import { PHOTO_SIDE } from '@intro-network/contracts/photos';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 export type PortraitChoice = { jpeg: string } | { failed: 'denied' | 'unreadable' } | undefined;
 
@@ -34,7 +35,9 @@ async function pickFromLibrary(): Promise<PortraitChoice> {
 
 /** Lets the member choose a photo from their library. It is undefined if they change their mind. */
 export async function choosePortrait(): Promise<PortraitChoice> {
-  const { granted } = await requestMediaLibraryPermissionsAsync();
-  if (!granted) return { failed: 'denied' };
+  // Android's picker needs no permission, and before Android 13 asking means asking for all storage.
+  const allowed =
+    Platform.OS === 'android' || (await requestMediaLibraryPermissionsAsync()).granted;
+  if (!allowed) return { failed: 'denied' };
   return pickFromLibrary().catch(() => ({ failed: 'unreadable' }));
 }

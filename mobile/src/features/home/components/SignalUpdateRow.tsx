@@ -43,11 +43,12 @@ export const SignalUpdateRow = memo(function SignalUpdateRow({ entry, onMore }: 
     name: WORDS.moreAbout(author.name),
     onPress: () => onMore(entry),
   };
+  const openProfile = () => navigation.navigate('Member', { id: author.id });
   const actions = [
     {
       label: WORDS.openProfile,
       name: 'activate',
-      onPress: () => navigation.navigate('Member', { id: author.id }),
+      onPress: openProfile,
     },
     ...useSignalOffers({ member: author, kind }),
     more,
@@ -60,6 +61,8 @@ export const SignalUpdateRow = memo(function SignalUpdateRow({ entry, onMore }: 
       role="article"
       aria-label={useFromClock(now => spokenEntry(entry, now))}
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+      // Without it, VoiceOver's double tap presses whatever lies in the middle of the entry.
+      onAccessibilityTap={openProfile}
       onAccessibilityAction={({ nativeEvent }) =>
         actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
       }
