@@ -18,7 +18,7 @@ export const faceColumns = {
   photoVersion: members.photoVersion,
 };
 
-/** What `toCard` needs. Signals leave the server only through it. */
+/** What `toCard` needs. Signals leave the server only through it, or its `signalsFor`. */
 export const cardColumns = (viewer: MemberRef) => ({
   ...faceColumns,
   headline: members.headline,
@@ -44,16 +44,20 @@ export function toFace({ id, name, photoVersion }: FaceRow): MemberFace {
   return { id, name, photoUrl: photoVersion && `/api/members/${id}/photo?v=${photoVersion}` };
 }
 
-export function toCard({ now, viewerId }: ReadingAs, row: CardRow): MemberCard {
-  const { headline, availableUntil, connected } = row;
-  return {
-    ...toFace(row),
-    headline,
-    availableUntil: availableUntil && availableUntil > now ? availableUntil.toISOString() : null,
-    connected,
-    signals: visibleSignals(row.signals, connected || row.id === viewerId),
-  };
+/** A card without its signals. Spelt out, since spreads here took an eighth of a feed request. */
+export function toHeading(now: Date, row: CardRow): Omit<MemberCard, 'signals'> {
+  const { id, name, photoUrl } = toFace(row);
+  const { headline, connected } = row;
+  const availableUntil =
+    row.availableUntil && row.availableUntil > now ? row.availableUntil.toISOString() : null;
+  return { id, name, photoUrl, headline, availableUntil, connected };
 }
+
+export const signalsFor = (viewerId: string, row: CardRow) =>
+  visibleSignals(row.signals, row.connected || row.id === viewerId);
+
+export const toCard = ({ now, viewerId }: ReadingAs, row: CardRow): MemberCard =>
+  Object.assign(toHeading(now, row), { signals: signalsFor(viewerId, row) });
 
 const findCards = statement(db => {
   const viewer = sql.placeholder('viewerId');

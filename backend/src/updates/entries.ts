@@ -3,7 +3,7 @@ import { SIGNAL_KINDS, type SignalKind } from '@intro-network/contracts/signals'
 import { and, asc, desc, eq, gt, lt, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
-import { cardColumns, toCard, visibleTo } from '../members/cards';
+import { cardColumns, signalsFor, toHeading, visibleTo } from '../members/cards';
 import { type Db, statement } from '../platform/database/database';
 import { members } from '../platform/tables/members';
 import { connections } from '../platform/tables/relations';
@@ -23,17 +23,18 @@ function entriesQuery(db: Db, direction: typeof asc) {
     .from(connections)
     .where(and(eq(connections.memberId, viewer), notMutedBy(viewer, connections.otherId)));
 
-  // Adding 0 keeps the planner from walking the whole community's entries in order, which is slow
-  // for a member whose connections are dormant.
-  const position = sql<number>`${feedEntries.seq} + 0`.as('position');
+  // Adding 0, to the order and to the bounds, keeps the planner from walking the whole community's
+  // entries by position and testing each against every author.
+  const unindexed = sql<number>`${feedEntries.seq} + 0`;
+  const position = unindexed.as('position');
   const candidates = db
     .select({ position })
     .from(feedEntries)
     .where(
       and(
         sql`${feedEntries.authorId} = any(array${authors})`,
-        gt(feedEntries.seq, sql.placeholder('above')),
-        lt(feedEntries.seq, sql.placeholder('below')),
+        gt(unindexed, sql.placeholder('above')),
+        lt(unindexed, sql.placeholder('below')),
       ),
     )
     .orderBy(direction(position))
@@ -91,14 +92,11 @@ export async function findEntries(
     kinds: kind ? [kind] : SIGNAL_KINDS,
     limit,
   });
-  return rows.map(({ entry: row }) => {
-    const { signals, ...author } = toCard(reading, row);
-    return {
-      id: String(row.seq),
-      position: row.seq,
-      at: row.at.toISOString(),
-      author,
-      signals: pick(signals, kind ? [kind] : row.kinds),
-    };
-  });
+  return rows.map(({ entry: row }) => ({
+    id: String(row.seq),
+    position: row.seq,
+    at: row.at.toISOString(),
+    author: toHeading(reading.now, row),
+    signals: pick(signalsFor(reading.viewerId, row), kind ? [kind] : row.kinds),
+  }));
 }
