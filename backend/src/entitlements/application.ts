@@ -7,7 +7,7 @@ import type { Reading } from '../platform/work';
 export const entitledAt = (now: Date | Placeholder) => gt(entitlements.endsAt, now);
 
 /** Who was Premium at an earlier time, whatever has begun or ended since. */
-export const wasEntitledAt = (then: Date) =>
+export const wasEntitledAt = (then: Placeholder) =>
   and(lte(entitlements.startedAt, then), entitledAt(then));
 
 /** A member's entitlement, ended or not. */

@@ -9,45 +9,70 @@ import {
 } from '@intro-network/contracts/directory';
 import type { MemberCard } from '@intro-network/contracts/members';
 import { storableString } from '@intro-network/contracts/text';
-import { and, eq, exists, gt, notExists, type SQL, sql } from 'drizzle-orm';
+import { and, eq, exists, gt, inArray, isNull, notExists, or, sql } from 'drizzle-orm';
 import * as z from 'zod';
 
 import { wasEntitledAt } from '../../entitlements/application';
+import { type Db, statement } from '../../platform/database/database';
 import { readCursor, toPage } from '../../platform/paging';
 import { members } from '../../platform/tables/members';
 import { entitlements } from '../../platform/tables/premium';
+import { connections } from '../../platform/tables/relations';
 import type { ReadingAs } from '../../platform/work';
-import { connectedPair } from '../../relations/conditions';
-import { cardColumns, type CardRow, toCard, visibleTo } from '../cards';
+import { cardColumns, toCard, visibleTo } from '../cards';
+import { searchQuery } from '../searchIndex';
 import { matchesAsConnection, matchesFor, sharesWords } from './matching';
 
 const nameKey = z.object({ name: storableString('The name'), id: recordId });
 const directoryKey = nameKey.extend({ section: directorySection, asOf: z.int().min(0) });
 
-interface Stretch {
-  where: (SQL | undefined)[];
-  after: z.infer<typeof nameKey> | undefined;
-  count: number;
-}
+const given = sql.placeholder;
 
-/** Not prepared: the best plan for a search depends on how common its words are. */
-function alphabetically({ db, viewerId }: ReadingAs, { where, after, count }: Stretch) {
-  const later = after && sql`(${members.name}, ${members.id}) > (${after.name}, ${after.id})`;
-  return db
-    .select(cardColumns(viewerId))
-    .from(members)
-    .where(and(visibleTo(viewerId), later, ...where))
-    .orderBy(members.name, members.id)
-    .limit(count);
-}
+const comesAfter = (name: unknown, id: unknown) =>
+  sql`(${members.name}, ${members.id}) > (${name}, ${id})`;
 
-function inSection({ db }: ReadingAs, section: DirectorySection, asOf: Date) {
+function sectionQuery(db: Db, section: DirectorySection) {
+  const viewer = given('viewerId');
+  const rank = sql.raw(String(DIRECTORY_SECTIONS.indexOf(section)));
+  const words = sql`${given('words')}::tsquery`;
+  const availableAt = sql`${given('availableAt')}::timestamptz`;
   const entitlement = db
     .select({ memberId: entitlements.memberId })
     .from(entitlements)
-    .where(and(eq(entitlements.memberId, members.id), wasEntitledAt(asOf)));
-  return section === 'premium' ? exists(entitlement) : notExists(entitlement);
+    .where(and(eq(entitlements.memberId, members.id), wasEntitledAt(given('asOf'))));
+
+  return db
+    .select({ ...cardColumns(viewer), rank: sql<number>`${rank}`.as('rank') })
+    .from(members)
+    .where(
+      and(
+        visibleTo(viewer),
+        section === 'premium' ? exists(entitlement) : notExists(entitlement),
+        or(isNull(words), matchesFor(viewer, words)),
+        or(isNull(availableAt), gt(members.availableUntil, availableAt)),
+        or(
+          gt(rank, given('lastRank')),
+          and(eq(rank, given('lastRank')), comesAfter(given('lastName'), given('lastId'))),
+        ),
+      ),
+    )
+    .orderBy(members.name, members.id)
+    .limit(given('limit'));
 }
+
+/**
+ * With no name, the statement is planned at each call. The best plan depends on how common the words
+ * are, and the planner drops the conditions that were not asked for.
+ */
+const findInDirectory = statement(db =>
+  sectionQuery(db, 'premium')
+    .unionAll(sectionQuery(db, 'standard'))
+    .orderBy(sql`rank, name, id`)
+    .limit(given('limit'))
+    .prepare(''),
+);
+
+const sectionOf = ({ rank }: { rank: number }) => DIRECTORY_SECTIONS[rank] as DirectorySection;
 
 /**
  * The cursor keeps the time of the first page, and the sections are those of that time. So a member
@@ -59,28 +84,21 @@ export async function listDirectory(
 ): Promise<Page<DirectoryEntry>> {
   const cursor = readCursor(search.cursor, directoryKey);
   const asOf = Math.min(cursor?.asOf ?? Infinity, reading.now.getTime());
-  const filters = [
-    matchesFor(reading.viewerId, search),
-    search.available ? gt(members.availableUntil, reading.now) : undefined,
-  ];
-
-  const rows: (CardRow & { section: DirectorySection })[] = [];
-  const first = cursor ? DIRECTORY_SECTIONS.indexOf(cursor.section) : 0;
-  for (const section of DIRECTORY_SECTIONS.slice(first)) {
-    if (rows.length > search.limit) break;
-    const found = await alphabetically(reading, {
-      where: [...filters, inSection(reading, section, new Date(asOf))],
-      after: section === cursor?.section ? cursor : undefined,
-      count: search.limit + 1 - rows.length,
-    });
-    rows.push(...found.map(row => ({ ...row, section })));
-  }
-
+  const rows = await findInDirectory(reading.db).execute({
+    viewerId: reading.viewerId,
+    words: search.q ? searchQuery(search.q, search.kind) : null,
+    availableAt: search.available ? reading.now.toISOString() : null,
+    asOf: new Date(asOf).toISOString(),
+    lastRank: cursor ? DIRECTORY_SECTIONS.indexOf(cursor.section) : -1,
+    lastName: cursor?.name ?? null,
+    lastId: cursor?.id ?? null,
+    limit: search.limit + 1,
+  });
   return toPage(
     rows,
     search.limit,
-    ({ name, id, section }) => ({ name, id, section, asOf }),
-    row => ({ ...toCard(reading, row), section: row.section }),
+    row => ({ name: row.name, id: row.id, section: sectionOf(row), asOf }),
+    row => Object.assign(toCard(reading, row), { section: sectionOf(row) }),
   );
 }
 
@@ -88,15 +106,24 @@ export async function listConnections(
   reading: ReadingAs,
   search: ConnectionSearch,
 ): Promise<Page<MemberCard>> {
-  const rows = await alphabetically(reading, {
-    where: [
-      connectedPair(reading.viewerId, members.id),
-      matchesAsConnection(search),
-      await sharesWords(reading, search),
-    ],
-    after: readCursor(search.cursor, nameKey),
-    count: search.limit + 1,
-  });
+  const { db, viewerId } = reading;
+  const last = readCursor(search.cursor, nameKey);
+  const matches = and(matchesAsConnection(search), await sharesWords(reading, search));
+  const others = db
+    .select({ id: connections.otherId })
+    .from(connections)
+    .where(eq(connections.memberId, viewerId));
+  // The array makes a search start from the connections, and not walk the community by name.
+  const listed = matches
+    ? and(sql`${members.id} = any(array${others})`, matches)
+    : inArray(members.id, others);
+
+  const rows = await db
+    .select(cardColumns(viewerId))
+    .from(members)
+    .where(and(visibleTo(viewerId), listed, last && comesAfter(last.name, last.id)))
+    .orderBy(members.name, members.id)
+    .limit(search.limit + 1);
   return toPage(
     rows,
     search.limit,

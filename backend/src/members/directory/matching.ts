@@ -5,18 +5,15 @@ import { type SQL, sql } from 'drizzle-orm';
 
 import { members } from '../../platform/tables/members';
 import type { ReadingAs } from '../../platform/work';
+import { connectedPair, type MemberRef } from '../../relations/conditions';
 import { requireCard } from '../cards';
 import { anySignalTerm, searchQuery } from '../searchIndex';
 
 type Search = Pick<MemberSearch, 'q' | 'kind'>;
 
-const wordsOf = ({ q, kind }: Search) => (q ? sql`${searchQuery(q, kind)}::tsquery` : undefined);
-
 /** For rows that are known to be the viewer's connections. An empty search sets no condition. */
-export function matchesAsConnection(search: Search): SQL | undefined {
-  const words = wordsOf(search);
-  return words && sql`${members.searchForConnections} @@ ${words}`;
-}
+export const matchesAsConnection = ({ q, kind }: Search) =>
+  q ? sql`${members.searchForConnections} @@ ${searchQuery(q, kind)}::tsquery` : undefined;
 
 /** Connections whose signals share a word with what the viewer may see of another member's. */
 export async function sharesWords(
@@ -31,15 +28,9 @@ export async function sharesWords(
 }
 
 /**
- * Matches on what this viewer may see of each member. The few who match as connections are found
- * first, as an array, so that the OR can still use the search index.
+ * Matches on what this viewer may see of each member. A connection's words include a stranger's, so
+ * one index finds the candidates for both.
  */
-export function matchesFor(viewerId: string, search: Search): SQL | undefined {
-  const words = wordsOf(search);
-  if (!words) return undefined;
-  return sql`(${members.searchForMembers} @@ ${words} or ${members.id} = any(array(
-    select near.id from members near
-    where near.id = any(${viewerId}::uuid || array(
-        select link.other_id from connections link where link.member_id = ${viewerId}))
-      and near.search_for_connections @@ ${words})))`;
-}
+export const matchesFor = (viewer: MemberRef, words: SQL) => sql`(
+  ${members.searchForConnections} @@ ${words} and (${members.searchForMembers} @@ ${words}
+    or ${members.id} = ${viewer} or ${connectedPair(viewer, members.id)}))`;

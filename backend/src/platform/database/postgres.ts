@@ -6,6 +6,12 @@ import type { Logger } from 'pino';
 import { SetupError } from '../refusal';
 import { type Database, type Db, DRIZZLE_OPTIONS } from './database';
 
+/**
+ * Every query is short and reads by index from memory. Compiling one, or starting workers for it,
+ * takes longer than running it.
+ */
+const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
+
 /** Instances that start together take turns: the lock ends with this connection. */
 async function migrateAlone(connectionString: string, migrationsFolder: string) {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
@@ -32,6 +38,7 @@ export async function openPostgres(
     connectionString,
     connectionTimeoutMillis: 10_000,
     statement_timeout: 30_000,
+    options: PLANNER_OPTIONS,
   });
   // Without listeners, a dropped connection, idle or in use, would end the process.
   const noteLoss = (err: Error) => log.warn({ err }, 'database connection lost');

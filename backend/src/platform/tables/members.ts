@@ -30,7 +30,9 @@ export const members = pgTable(
     index('members_available')
       .on(table.availableUntil)
       .where(sql`available_until is not null`),
-    index('members_search').using('gin', table.searchForMembers),
+    // Curators also list those who are not listed.
+    index('members_all_by_name').on(table.name, table.id),
+    index('members_search').using('gin', table.searchForConnections),
   ],
 );
 
