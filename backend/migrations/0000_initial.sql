@@ -152,6 +152,7 @@ CREATE TABLE "intros" (
 	"person_a_id" uuid NOT NULL,
 	"person_b_id" uuid NOT NULL,
 	"requested_by_id" uuid,
+	"withdrawn_by_id" uuid,
 	"ask_message" text DEFAULT '' NOT NULL,
 	"reason" text DEFAULT '' NOT NULL,
 	"status" "intro_status" NOT NULL,
@@ -217,6 +218,7 @@ CREATE TABLE "draft_usage" (
 CREATE TABLE "entitlements" (
 	"member_id" uuid PRIMARY KEY NOT NULL,
 	"source" "entitlement_source" NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
 	"ends_at" timestamp (3) with time zone NOT NULL,
 	"trial_used" boolean DEFAULT false NOT NULL
 );
@@ -336,7 +338,8 @@ CREATE INDEX "rsvps_member_id_index" ON "rsvps" USING btree ("member_id");--> st
 CREATE UNIQUE INDEX "connect_requests_one_pending" ON "connect_requests" USING btree (least(from_id, to_id),greatest(from_id, to_id)) WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "connect_requests_from_id_created_at_index" ON "connect_requests" USING btree ("from_id","created_at");--> statement-breakpoint
 CREATE INDEX "connect_requests_to_id_created_at_index" ON "connect_requests" USING btree ("to_id","created_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "intros_one_open" ON "intros" USING btree ("introducer_id",least(person_a_id, person_b_id),greatest(person_a_id, person_b_id)) WHERE status in ('requested', 'proposed', 'acceptedByA', 'acceptedByB');--> statement-breakpoint
+CREATE UNIQUE INDEX "intros_one_open" ON "intros" USING btree ("introducer_id",least(person_a_id, person_b_id),greatest(person_a_id, person_b_id)) WHERE status in ('proposed', 'acceptedByA', 'acceptedByB');--> statement-breakpoint
+CREATE UNIQUE INDEX "intros_one_ask" ON "intros" USING btree ("introducer_id","person_a_id","person_b_id") WHERE status = 'requested';--> statement-breakpoint
 CREATE INDEX "intros_introducer_id_created_at_index" ON "intros" USING btree ("introducer_id","created_at");--> statement-breakpoint
 CREATE INDEX "intros_person_a_id_created_at_index" ON "intros" USING btree ("person_a_id","created_at");--> statement-breakpoint
 CREATE INDEX "intros_person_b_id_created_at_index" ON "intros" USING btree ("person_b_id","created_at");--> statement-breakpoint
@@ -345,7 +348,8 @@ CREATE INDEX "invites_inviter_id_created_at_index" ON "invites" USING btree ("in
 CREATE INDEX "invites_joined_by_id_index" ON "invites" USING btree ("joined_by_id");--> statement-breakpoint
 CREATE INDEX "members_by_name" ON "members" USING btree ("name","id") WHERE listed;--> statement-breakpoint
 CREATE INDEX "members_available" ON "members" USING btree ("available_until") WHERE available_until is not null;--> statement-breakpoint
-CREATE INDEX "members_search" ON "members" USING gin ("search_for_members");--> statement-breakpoint
+CREATE INDEX "members_all_by_name" ON "members" USING btree ("name","id");--> statement-breakpoint
+CREATE INDEX "members_search" ON "members" USING gin ("search_for_connections");--> statement-breakpoint
 CREATE INDEX "notes_owner_id_created_at_id_index" ON "notes" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notes_subject_user_id_index" ON "notes" USING btree ("subject_user_id");--> statement-breakpoint
 CREATE INDEX "entitlements_ends_at_index" ON "entitlements" USING btree ("ends_at");--> statement-breakpoint

@@ -1,1 +1,0 @@
-ALTER TABLE "entitlements" ADD COLUMN "started_at" timestamp (3) with time zone NOT NULL;
