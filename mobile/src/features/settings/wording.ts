@@ -2,9 +2,6 @@ import { format } from 'date-fns/format';
 
 export const WORDS = {
   editProfile: 'Edit profile',
-  name: 'Name',
-  headline: 'Headline',
-  headlineHint: 'What you do, in one line.',
   save: 'Save',
   saved: 'Profile saved.',
   yourDetails: 'Your name and headline',

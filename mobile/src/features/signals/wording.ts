@@ -75,9 +75,6 @@ export const WORDS = {
 
   welcome: 'Your profile',
   welcomeLead: 'Say who you are and what you need. Nobody sees you until you finish.',
-  name: 'Name',
-  headline: 'Headline',
-  headlineHint: 'What you do, in a few words.',
   signalsLead: 'Three short lines about today, not a career history.',
   finish: 'Finish profile',
   reading: 'Reading',

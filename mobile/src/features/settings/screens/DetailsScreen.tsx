@@ -1,13 +1,14 @@
-import { TEXT_LIMITS } from '@intro-network/contracts/limits';
 import { profileDetails } from '@intro-network/contracts/members';
+import { FormProvider } from 'react-hook-form';
 
 import { useLeave } from '@core/useLeave';
-import { FormProblem, FormText } from '@shared/forms/FormParts';
+import { FormProblem } from '@shared/forms/FormParts';
 import { useKeptForm } from '@shared/forms/useKeptForm';
 import { Button } from '@shared/kit/Button';
 import { Stack } from '@shared/kit/Layout';
 import { Screen } from '@shared/kit/Screen';
 import { showDone } from '@shared/kit/toasts';
+import { DetailsFields } from '@shared/members/DetailsFields';
 import { PhotoField } from '@shared/members/PhotoField';
 import { COMMON } from '@shared/wording';
 
@@ -36,24 +37,9 @@ export function DetailsScreen() {
     <Screen title={WORDS.editProfile}>
       <PhotoField name={form.watch('name')} />
       <Stack>
-        <FormText
-          form={form}
-          name="name"
-          label={WORDS.name}
-          limit={TEXT_LIMITS.name}
-          autoComplete="name"
-          autoCapitalize="words"
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('headline')}
-        />
-        <FormText
-          form={form}
-          name="headline"
-          label={WORDS.headline}
-          hint={WORDS.headlineHint}
-          limit={TEXT_LIMITS.headline}
-          enterKeyHint="done"
-        />
+        <FormProvider {...form}>
+          <DetailsFields />
+        </FormProvider>
         <FormProblem form={form} />
         <Button label={WORDS.save} onPress={save} />
       </Stack>

@@ -1,15 +1,15 @@
-import { TEXT_LIMITS } from '@intro-network/contracts/limits';
 import { SIGNAL_KINDS } from '@intro-network/contracts/signals';
 import { useNavigation } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
 
 import { endSession } from '@core/session/signingIn';
-import { FormProblem, FormText } from '@shared/forms/FormParts';
+import { FormProblem } from '@shared/forms/FormParts';
 import { Button } from '@shared/kit/Button';
 import { confirm } from '@shared/kit/confirm';
 import { Row, Section, Stack } from '@shared/kit/Layout';
 import { Screen } from '@shared/kit/Screen';
 import { Words } from '@shared/kit/Words';
+import { DetailsFields } from '@shared/members/DetailsFields';
 import { PhotoField } from '@shared/members/PhotoField';
 import { useLook } from '@theme/look';
 
@@ -43,25 +43,7 @@ export function FirstProfileScreen() {
       <Screen title={WORDS.welcome} lead={WORDS.welcomeLead} actions={reading}>
         <PhotoField name={form.watch('name')} />
         <Stack gap="sm">
-          <FormText
-            form={form}
-            name="name"
-            label={WORDS.name}
-            limit={TEXT_LIMITS.name}
-            autoComplete="name"
-            autoCapitalize="words"
-            enterKeyHint="next"
-            onSubmitEditing={() => form.setFocus('headline')}
-          />
-          <FormText
-            form={form}
-            name="headline"
-            label={WORDS.headline}
-            hint={WORDS.headlineHint}
-            limit={TEXT_LIMITS.headline}
-            enterKeyHint="next"
-            onSubmitEditing={() => form.setFocus('workingOn')}
-          />
+          <DetailsFields onNext={() => form.setFocus('workingOn')} />
         </Stack>
         <Section title={WORDS.title}>
           <Words tone="quiet">{WORDS.signalsLead}</Words>
