@@ -1,7 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { loadCache, queryClient } from '@core/api/cache';
@@ -20,19 +18,15 @@ export function App() {
   if (!restored) return null;
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
-      <SafeAreaProvider>
-        <KeyboardRoot>
-          <QueryClientProvider client={queryClient}>
-            <ThemeRoot>
-              <Shell />
-              <Overlays />
-            </ThemeRoot>
-          </QueryClientProvider>
-        </KeyboardRoot>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <KeyboardRoot>
+        <QueryClientProvider client={queryClient}>
+          <ThemeRoot>
+            <Shell />
+            <Overlays />
+          </ThemeRoot>
+        </QueryClientProvider>
+      </KeyboardRoot>
+    </SafeAreaProvider>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

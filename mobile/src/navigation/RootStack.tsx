@@ -1,8 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useReducedMotion } from '@core/device/motion';
 import { navigator, type Stage } from '@core/routes';
 import { Placement } from '@shared/kit/Screen';
 import { CrashGuard } from '@shared/status/CrashGuard';
