@@ -41,7 +41,9 @@ export async function findMembers(
     .where(
       and(
         only ? FILTERS[only] : or(ne(members.name, ''), FILTERS.curators),
-        q ? sql`${members.searchForMembers} @@ ${searchQuery(q, 'details')}::tsquery` : undefined,
+        q
+          ? sql`${members.searchForConnections} @@ ${searchQuery(q, 'details')}::tsquery`
+          : undefined,
         resume,
       ),
     )
