@@ -13,8 +13,9 @@ export const textOf = (note: NoteText) =>
     .filter(Boolean)
     .join('\n\n');
 
-/** Equal for two notes exactly when their texts are. */
-export const fingerprintOf = (note: NoteText) => JSON.stringify(NOTE_PARTS.map(part => note[part]));
+/** Equal for two notes exactly when their person and texts are. */
+export const fingerprintOf = (note: NoteContent) =>
+  JSON.stringify([note.subject?.id, ...NOTE_PARTS.map(part => note[part])]);
 
 const terms = new WeakMap<NoteContent, string[]>();
 
