@@ -1,7 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+import { SENDS_PER_MINUTE } from '@intro-network/contracts/chat';
+import { range } from 'es-toolkit';
 import getPort from 'get-port';
+import { Redis } from 'ioredis';
 import { io } from 'socket.io-client';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
@@ -53,7 +56,7 @@ const withTwoInstances = job => () =>
     const ben = await completeProfile(await signUp(two), 'Ben');
     const request = await ana.post('/requests', { toId: ben.id, message: 'Hello' });
     await ben.post(`/requests/${request.id}/accept`);
-    await job({ one, two, ana, ben, postgres, stopRedis, startRedis: () => startRedis(redisPort) });
+    await job({ one, two, ana, ben, postgres, redisPort, stopRedis });
   });
 
 async function chatOn(instance, person, other) {
@@ -68,7 +71,7 @@ const statusOf = async person => (await person.send('GET', '/me')).status;
 describe.runIf(POSTGRES)('two instances with PostgreSQL and Redis', () => {
   it(
     'share chat, feed updates, sign-outs and rate limits, and killing one loses nothing',
-    withTwoInstances(async ({ one, two, ana, ben }) => {
+    withTwoInstances(async ({ one, two, ana, ben, redisPort }) => {
       const [anaChat, benChat] = [await chatOn(one, ana, ben), await chatOn(two, ben, ana)];
       const benLive = await follow(two, '/live', ben.token);
 
@@ -90,6 +93,19 @@ describe.runIf(POSTGRES)('two instances with PostgreSQL and Redis', () => {
       ];
       expect([first - second, second - third]).toEqual([1, 1]);
 
+      const benElsewhere = await chatOn(one, ben, ana);
+      const redis = new Redis(redisPort, '127.0.0.1');
+      const counts = await redis.mget(`limit:connections/:${ben.id}`, 'limit:handshakes:127.0.0.1');
+      redis.disconnect();
+      expect(counts).toEqual(['2', '4']);
+      await Promise.all(range(SENDS_PER_MINUTE).map(() => benChat.say('')));
+      expect((await benElsewhere.say('One more')).error.code).toBe('too_fast');
+
+      const guess = instance =>
+        httpCaller(instance).send('POST', '/sessions', { email: ben.email, password: 'wrong' });
+      for (const instance of range(5).flatMap(() => [one, two])) await guess(instance);
+      expect((await guess(one)).status).toBe(429);
+
       const anaElsewhere = await follow(two, '/live', ana.token);
       for (const text of ['Two', 'Three']) await anaChat.say(text);
       await ana.patch('/me', { headline: 'Still here' });
@@ -106,7 +122,7 @@ describe.runIf(POSTGRES)('two instances with PostgreSQL and Redis', () => {
 
   it(
     'answer 503 while PostgreSQL or Redis is away, and recover by themselves',
-    withTwoInstances(async ({ one, two, ana, ben, postgres, stopRedis, startRedis }) => {
+    withTwoInstances(async ({ one, two, ana, ben, postgres, redisPort, stopRedis }) => {
       const expectOutage = async () => {
         const away = { status: 503, body: { code: 'unavailable' } };
         expect(await ana.send('GET', '/feed')).toMatchObject(away);
@@ -122,9 +138,12 @@ describe.runIf(POSTGRES)('two instances with PostgreSQL and Redis', () => {
       postgres.start();
       await expectRecovery();
 
+      const anaChat = await chatOn(one, ana, ben);
       await stopRedis();
       await expectOutage();
-      await startRedis();
+      expect((await anaChat.say('Lost')).error.code).toBe('unavailable');
+      expect((await fetch(`${one.origin}/socket.io/?EIO=4&transport=polling`)).status).toBe(403);
+      await startRedis(redisPort);
       await expectRecovery();
 
       const benLive = await follow(two, '/live', ben.token);

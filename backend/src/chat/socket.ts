@@ -8,10 +8,9 @@ import { Mutex } from 'es-toolkit';
 import type { Namespace } from 'socket.io';
 
 import { problemFor } from '../platform/http/problems';
-import { minuteLimit } from '../platform/minuteLimit';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
-import { guardNamespace, isAcknowledgement } from '../platform/sockets';
+import { guardNamespace, isAcknowledgement } from '../platform/socketGuard';
 import { sendMessage } from './sending';
 import { identifySpeaker, type Speaker } from './tokens';
 
@@ -22,13 +21,13 @@ interface UncheckedEvents {
 
 const conversationRoom = (id: string) => `conversation:${id}`;
 
-export function serveChatSocket({ io, log, read, announce }: Platform) {
+export function serveChatSocket({ io, log, read, announce, minuteLimit }: Platform) {
   const namespace = io.sockets as Namespace<UncheckedEvents, ChatServerEvents, object, Speaker>;
-  const maySend = minuteLimit(SENDS_PER_MINUTE);
-  guardNamespace(namespace, { log, read }, identifySpeaker);
+  const maySend = minuteLimit('sends', SENDS_PER_MINUTE);
+  guardNamespace(namespace, { log, read, minuteLimit }, identifySpeaker);
 
   async function deliver(speaker: Speaker, turn: Mutex, payload: unknown) {
-    if (!maySend(speaker.viewerId, read().now)) {
+    if (!(await maySend(speaker.viewerId))) {
       throw new Refusal('too_fast', 'You are sending too fast. Wait a minute and try again.');
     }
     const outgoing = outgoingMessage.parse(payload);

@@ -47,7 +47,10 @@ export async function identifySpeaker({ db, now }: Reading, token: unknown): Pro
             mayTalk,
           })
           .from(chatTokens)
-          .innerJoin(sessions, eq(sessions.id, chatTokens.sessionId))
+          .innerJoin(
+            sessions,
+            and(eq(sessions.id, chatTokens.sessionId), gt(sessions.expiresAt, now)),
+          )
           .innerJoin(
             sides,
             and(

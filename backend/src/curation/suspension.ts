@@ -21,6 +21,8 @@ export async function suspend(work: WorkAs, memberId: string) {
 export async function reinstate(work: WorkAs, memberId: string) {
   if (!(await holdMember(work, memberId)).suspended) return {};
   await storeSuspension(work, memberId, null);
+  // Their app connects again by itself, and then hears all that a member does.
+  work.endSockets({ memberId });
   await logCuratorAction(work, 'member.reinstated', { memberId });
   return {};
 }

@@ -4,14 +4,17 @@ import type { Namespace, Server } from 'socket.io';
 export interface SocketOwner {
   viewerId: string;
   sessionId: string;
+  suspendedAt?: Date | null;
 }
 
 const memberRoom = (id: string) => `member:${id}`;
 const sessionRoom = (id: string) => `session:${id}`;
+const SUSPENDED_ROOM = 'suspended';
 
-export const roomsOf = ({ viewerId, sessionId }: SocketOwner) => [
+export const roomsOf = ({ viewerId, sessionId, suspendedAt }: SocketOwner) => [
   memberRoom(viewerId),
   sessionRoom(sessionId),
+  ...(suspendedAt ? [SUSPENDED_ROOM] : []),
 ];
 
 export function createLive(io: Server) {
@@ -20,9 +23,11 @@ export function createLive(io: Server) {
   return {
     namespace,
     announce(to: readonly string[] | 'everyone', change: LiveChange) {
-      if (to === 'everyone') namespace.emit('changed', change);
+      // A suspended member hears of their own account alone.
+      const listeners = namespace.except(change.topic === 'me' ? [] : SUSPENDED_ROOM);
+      if (to === 'everyone') listeners.emit('changed', change);
       // To Socket.IO an empty list of rooms means everyone.
-      else if (to.length > 0) namespace.to(to.map(memberRoom)).emit('changed', change);
+      else if (to.length > 0) listeners.to(to.map(memberRoom)).emit('changed', change);
     },
     endSockets(whose: { memberId: string } | { sessionId: string }) {
       const room = 'memberId' in whose ? memberRoom(whose.memberId) : sessionRoom(whose.sessionId);

@@ -9,9 +9,11 @@ import { createApp } from './http/app';
 import { createServe } from './http/serve';
 import { forgetOldKeys } from './idempotency';
 import { createLive } from './live';
+import { limitsInMemory, limitsInRedis } from './minuteLimit';
 import { openRedis } from './redis';
 import type { Settings } from './settings';
-import { createSocketServer, guardNamespace } from './sockets';
+import { guardNamespace } from './socketGuard';
+import { createSocketServer } from './sockets';
 import { createTransactor, type Reading, type Work } from './work';
 
 interface Parts {
@@ -25,13 +27,15 @@ interface Parts {
 /** What every context is handed when it mounts. */
 export async function createPlatform({ settings, database, clock, log, isPremium }: Parts) {
   const redis = settings.REDIS_URL ? await openRedis(settings.REDIS_URL, log) : undefined;
-  const app = await createApp(log, { trustProxy: settings.TRUST_PROXY, redis: redis?.counters });
-  const io = createSocketServer(app.server, clock);
+  const minuteLimit = redis ? limitsInRedis(redis.counters) : limitsInMemory(clock);
+  const trustProxy = settings.TRUST_PROXY;
+  const app = await createApp(log, { trustProxy, redis: redis?.counters });
+  const io = createSocketServer(app.server, { clock, minuteLimit, trustProxy });
   redis?.share(io);
   const read = (): Reading => ({ db: database.db, now: clock() });
 
   const live = createLive(io);
-  guardNamespace(live.namespace, { log, read }, identify);
+  guardNamespace(live.namespace, { log, read, minuteLimit }, identify);
   const { on, transact } = createTransactor(database, clock, live);
 
   app.get('/health', { schema: { hide: true } }, async () => {
@@ -67,6 +71,7 @@ export async function createPlatform({ settings, database, clock, log, isPremium
     log,
     read,
     transact,
+    minuteLimit,
     /** For a change made by one statement, outside a transaction. Otherwise use `work.announce`. */
     announce: live.announce.bind(live),
     on,
