@@ -129,9 +129,11 @@ describe('a socket', () => {
   });
 
   it('may be reset by its device before it is answered', async () => {
+    // As while Redis is being asked.
+    vi.spyOn(io.engine.opts, 'allowRequest').mockImplementationOnce(() => {});
     const device = connect(app.server.address().port, '127.0.0.1');
     device.write(
-      'GET /other HTTP/1.1\r\nHost: a\r\nConnection: upgrade\r\nUpgrade: websocket\r\n\r\n',
+      'GET /socket.io/?EIO=4&transport=websocket HTTP/1.1\r\nHost: a\r\nConnection: upgrade\r\nUpgrade: websocket\r\n\r\n',
     );
     const [, waiting] = await once(app.server, 'upgrade');
     device.resetAndDestroy();

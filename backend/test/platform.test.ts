@@ -1,5 +1,8 @@
+import { homedir } from 'node:os';
+
 import { describe, expect, it } from 'vitest';
 
+import { readSettings } from '../src/platform/settings';
 import { testCommunity } from './support/testCommunity';
 
 const community = await testCommunity();
@@ -59,4 +62,26 @@ it('is healthy, and describes every endpoint in its OpenAPI document', async () 
 it('keeps what is current when it tidies up', async () => {
   await community.platform.doChores();
   expect((await member.get('/me')).name).toBe('Ana');
+});
+
+describe('a setting', () => {
+  it.each([
+    ['DATA_DIR', '~/community', `${homedir()}/community`],
+    ['HOST', ' 0.0.0.0\r', '0.0.0.0'],
+    ['LOG_LEVEL', 'DEBUG', 'debug'],
+    ['PUBLIC_URL', 'HTTPS://Intro.Example.org/', 'https://intro.example.org'],
+    ['TRUST_PROXY', 'loopback 10.0.0.0/8, ', ['loopback', '10.0.0.0/8']],
+  ])('%s reads %j as it was meant', (name, typed, meant) => {
+    expect(readSettings({ [name]: typed })[name]).toEqual(meant);
+  });
+
+  it.each([
+    ['PUBLIC_URL', 'https://example.org/intro'],
+    ['PUBLIC_URL', 'example.org'],
+    ['TRUST_PROXY', '0.0.0.0/0'],
+    ['TRUST_PROXY', 'true'],
+    ['BILLING', 'on'],
+  ])('%s refuses %j by name', (name, typed) => {
+    expect(() => readSettings({ [name]: typed })).toThrow(`${name}: must `);
+  });
 });
