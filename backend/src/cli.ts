@@ -13,7 +13,8 @@ import { SetupError } from './platform/refusal';
 import { readSettings } from './platform/settings';
 
 async function serve(options: { demo?: boolean }) {
-  const settings = readSettings(process.env);
+  // The demo's events and counts must not mix with a real community's.
+  const settings = readSettings({ ...process.env, ...(options.demo && { REDIS_URL: '' }) });
   const demo = options.demo ? createDemo() : undefined;
   const platform = await createServer(settings, demo && { inMemory: true, clock: demo.clock });
   await demo?.populate(platform);
@@ -34,17 +35,23 @@ async function serve(options: { demo?: boolean }) {
   });
   const claimLink = await transact(work => issueClaimLink(work, origin()));
   if (claimLink) console.log(`There is no curator yet. To become the first, open ${claimLink}`);
+  if (['0.0.0.0', '[::]'].includes(new URL(origin()).hostname)) {
+    console.log(
+      `Links will begin with ${origin()}, which no other device can open. Set PUBLIC_URL.`,
+    );
+  }
   if (demo) console.log(DEMO_SIGN_INS);
   console.log(`Intro Network is running at ${app.listeningOrigin}`);
 }
 
 async function resetLink(email: string) {
-  console.log(await operatorResetLink(email, () => createServer(readSettings(process.env))));
+  console.log(await operatorResetLink(readSettings(process.env), email));
 }
 
 const program = new Command('intro-network')
   .description('Serves the API, the web app and the admin. Settings are environment variables.')
   .version(packageInfo.version)
+  .showHelpAfterError()
   .option('--demo', 'run in memory with a fictional sample community')
   .action(serve);
 program
@@ -73,5 +80,5 @@ try {
   await program.parseAsync();
 } catch (fault) {
   if (!(fault instanceof SetupError)) throw fault;
-  program.error(fault.message);
+  program.showHelpAfterError(false).error(fault.message);
 }

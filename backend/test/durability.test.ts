@@ -77,6 +77,21 @@ it('flushes each commit to the disk before answering', async () => {
   }
 });
 
+it('cuts its log short when it tidies up, and keeps its files from other users', async () => {
+  const community = await startCommunity({ DATA_DIR });
+  onTestFinished(() => community.close());
+  const { read, doChores } = community.platform;
+  const recoveryStart = async () =>
+    (await read().db.execute('select redo_lsn from pg_control_checkpoint()')).rows;
+  const before = await recoveryStart();
+  await httpCaller(community, ana.token).patch('/me', { headline: 'Logged' });
+  await doChores();
+
+  expect(await recoveryStart()).not.toEqual(before);
+  if (process.platform === 'win32') return;
+  expect(fs.statSync(join(DATA_DIR, 'database')).mode & 0o777).toBe(0o700);
+});
+
 it('keeps everything acknowledged when it is killed in mid-stream', async () => {
   const first = await startServer();
   const newcomer = await signUp(first);

@@ -21,7 +21,7 @@ interface LinkOrder {
  * A single-use link that replaces any earlier one, or undefined for an address with no account.
  * Both cases run the same one statement, so they take as long.
  */
-export async function issueResetLink({ db, now }: Work, { email, origin, hours }: LinkOrder) {
+export async function issueResetLink({ db, now }: Reading, { email, origin, hours }: LinkOrder) {
   const token = randomToken();
   const link = { tokenDigest: digestOf(token), expiresAt: after(now, hours * HOUR) };
   const forAccount = db

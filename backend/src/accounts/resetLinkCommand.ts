@@ -1,9 +1,11 @@
 import { emailAddress } from '@intro-network/contracts/accounts';
 import { RESET_LINK_HOURS } from '@intro-network/contracts/accountSettings';
 
+import { systemClock } from '../platform/clock';
 import { FolderInUse } from '../platform/database/folderLock';
-import type { Platform } from '../platform/platform';
+import { placeOf, withExistingDatabase } from '../platform/database/open';
 import { SetupError } from '../platform/refusal';
+import type { Settings } from '../platform/settings';
 import { issueResetLink } from './passwordReset';
 
 const STOP_FIRST = [
@@ -12,22 +14,18 @@ const STOP_FIRST = [
   'With DATABASE_URL no stop is needed, and with SMTP_URL members get their own links by e-mail.',
 ].join('\n');
 
-/** What `intro-network reset-link` prints. `open` gives a server that is not listening. */
-export async function operatorResetLink(typed: string, open: () => Promise<Platform>) {
+/** What `intro-network reset-link` prints. */
+export async function operatorResetLink(settings: Settings, typed: string) {
   const { data: email } = emailAddress.safeParse(typed);
   if (!email) throw new SetupError('Give the member’s e-mail address, such as name@example.com.');
 
-  const { app, settings, transact } = await open().catch((fault: unknown) => {
-    throw fault instanceof FolderInUse ? new SetupError(STOP_FIRST) : fault;
-  });
   const origin = settings.PUBLIC_URL ?? `http://localhost:${settings.PORT}`;
   const hours = RESET_LINK_HOURS.byOperator;
-  const link = await transact(work => issueResetLink(work, { email, origin, hours })).finally(() =>
-    app.close(),
-  );
-  if (!link) {
-    const place = settings.DATABASE_URL ? 'the database at DATABASE_URL' : settings.DATA_DIR;
-    throw new SetupError(`No account has the address ${email} in ${place}.`);
-  }
+  const link = await withExistingDatabase(settings, ({ db }) =>
+    issueResetLink({ db, now: systemClock() }, { email, origin, hours }),
+  ).catch((fault: unknown) => {
+    throw fault instanceof FolderInUse ? new SetupError(STOP_FIRST) : fault;
+  });
+  if (!link) throw new SetupError(`No account has the address ${email} in ${placeOf(settings)}.`);
   return `Give this link to ${email} alone. It works once, within ${hours} hours.\n${link}`;
 }

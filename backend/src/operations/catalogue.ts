@@ -1,10 +1,10 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
-import { type Db, onlyRow } from '../platform/database/database';
+import { sql } from 'drizzle-orm';
 
-export async function rowsOf<Row>(db: Db, query: SQL): Promise<Row[]> {
-  return ((await db.execute(query)) as { rows: Row[] }).rows;
-}
+import { type Db, rowsOf } from '../platform/database/database';
+import { countMigrations, listMigrations, NewerDatabase } from '../platform/database/migrations';
 
 export interface StoredTable {
   name: string;
@@ -13,8 +13,19 @@ export interface StoredTable {
   parents: string[];
 }
 
-/** Every table, each after the tables that it refers to. */
-export async function listTables(db: Db): Promise<StoredTable[]> {
+/** The tables that the database's migrations made, from the snapshot kept with the last of them. */
+async function ownTableNames(db: Db, migrationsFolder: string): Promise<string[]> {
+  const last = listMigrations(migrationsFolder)[(await countMigrations(db)) - 1];
+  if (!last) throw new NewerDatabase();
+  const snapshot = join(migrationsFolder, 'meta', last.tag.replace(/_.*/, '_snapshot.json'));
+  const { tables } = JSON.parse(readFileSync(snapshot, 'utf8')) as {
+    tables: Record<string, { name: string }>;
+  };
+  return Object.values(tables).map(({ name }) => name);
+}
+
+/** Our tables, each after those that it refers to. Whatever else the database holds is left out. */
+export async function listTables(db: Db, migrationsFolder: string): Promise<StoredTable[]> {
   const tables = await rowsOf<StoredTable>(
     db,
     sql`select relname as name,
@@ -22,7 +33,8 @@ export async function listTables(db: Db): Promise<StoredTable[]> {
       array(select confrelid::regclass::text from pg_constraint
         where conrelid = attrelid and contype = 'f' and confrelid <> attrelid) as parents
     from pg_class join pg_attribute on attrelid = pg_class.oid
-    where relnamespace = current_schema()::regnamespace and relkind = 'r'
+    where relnamespace = current_schema()::regnamespace
+      and relname in ${await ownTableNames(db, migrationsFolder)}
       and attnum > 0 and not attisdropped and attgenerated = ''
     group by relname, attrelid order by relname`,
   );
@@ -35,7 +47,17 @@ export async function listTables(db: Db): Promise<StoredTable[]> {
   return [...ordered];
 }
 
-export async function countMigrations(db: Db): Promise<number> {
-  const query = sql`select count(*)::int as count from drizzle.__drizzle_migrations`;
-  return onlyRow(await rowsOf<{ count: number }>(db, query)).count;
-}
+/** Where the counters of these tables stand. */
+export const listSequences = (db: Db, tables: StoredTable[]) =>
+  rowsOf(
+    db,
+    sql`select sequencename as name, last_value::text as value
+    from pg_sequences join pg_depend on objid = to_regclass(quote_ident(sequencename))
+    where schemaname = current_schema() and last_value is not null
+      and refobjid::regclass::text in ${tables.map(({ name }) => name)}`,
+  );
+
+/** The limits that keep a request from hanging would cut a large backup or restore short. */
+export const liftTimeLimits = (db: Db) =>
+  db.execute(sql`select set_config('statement_timeout', '0', true),
+    set_config('idle_in_transaction_session_timeout', '0', true)`);

@@ -1,3 +1,4 @@
+import { DrizzleQueryError, type SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 /** The database, or a transaction on it. */
@@ -27,4 +28,15 @@ export function statement<Prepared extends object>(build: (db: Db) => Prepared) 
 export function onlyRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The query returned no row.');
   return row;
+}
+
+export async function rowsOf<Row>(db: Db, query: SQL): Promise<Row[]> {
+  return ((await db.execute(query)) as { rows: Row[] }).rows;
+}
+
+/** Why something failed, for the operator. A failed query's own message is its text and values. */
+export function reasonOf(fault: unknown): string {
+  const cause = fault instanceof DrizzleQueryError ? fault.cause : fault;
+  const { message, code } = cause as NodeJS.ErrnoException;
+  return message || String(code);
 }

@@ -1,10 +1,12 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { noop } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { SetupError } from '../refusal';
-import { type Database, type Db, DRIZZLE_OPTIONS } from './database';
+import { type Database, type Db, DRIZZLE_OPTIONS, reasonOf } from './database';
+import { applyMigrations } from './migrations';
 
 /**
  * Every query is short and reads by index from memory. Compiling one, or starting workers for it,
@@ -12,37 +14,51 @@ import { type Database, type Db, DRIZZLE_OPTIONS } from './database';
  */
 const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
 
-/** Instances that start together take turns: the lock ends with this connection. */
-async function migrateAlone(connectionString: string, migrationsFolder: string) {
-  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
-  await client.connect().catch((fault: unknown) => {
-    const { message, code } = fault as NodeJS.ErrnoException;
-    throw new SetupError(`Cannot reach the database at DATABASE_URL: ${message || String(code)}`);
-  });
+/** Drizzle hands times to `new Date`, which would misread the server's own choice of style. */
+const DATE_OPTIONS = '-c datestyle=ISO';
+
+async function connectAlone(connectionString: string): Promise<pg.Client> {
   try {
-    await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    await migrate(drizzle({ client }), { migrationsFolder });
-  } finally {
-    await client.end();
+    const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
+    // A lost connection fails the query under way, which is report enough.
+    await client.on('error', noop).connect();
+    return client;
+  } catch (fault) {
+    throw new SetupError(`Cannot reach the database at DATABASE_URL: ${reasonOf(fault)}`);
   }
+}
+
+/** Instances that start together take turns: the lock ends with this connection. */
+async function migrateAlone(client: pg.Client, migrationsFolder: string) {
+  await client.query("select pg_advisory_lock(hashtext('migrations'))");
+  await applyMigrations(drizzle({ client }), migrate, migrationsFolder);
 }
 
 export async function openPostgres(
   connectionString: string,
-  migrationsFolder: string,
+  migrationsFolder: string | undefined,
   log: Logger,
 ): Promise<Database> {
-  await migrateAlone(connectionString, migrationsFolder);
+  const first = await connectAlone(connectionString);
+  try {
+    if (migrationsFolder) await migrateAlone(first, migrationsFolder);
+  } finally {
+    await first.end();
+  }
 
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: 10_000,
     statement_timeout: 30_000,
-    options: PLANNER_OPTIONS,
+    // When either end vanishes without a word, its locks are released and its queries fail.
+    idle_in_transaction_session_timeout: 60_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    options: `${PLANNER_OPTIONS} ${DATE_OPTIONS}`,
   });
   // Without listeners, a dropped connection, idle or in use, would end the process.
   const noteLoss = (err: Error) => log.warn({ err }, 'database connection lost');
-  pool.on('error', () => undefined).on('connect', client => client.on('error', noteLoss));
+  pool.on('error', noop).on('connect', client => client.on('error', noteLoss));
 
   // Drizzle's own pooled transaction never returns a connection that dies at BEGIN. Keeping one
   // handle for each connection also lets transactions reuse their prepared statements.
