@@ -10,8 +10,8 @@ function requireServerAddress() {
   );
 }
 
-/** The command with which Xcode and Gradle bundle the app. */
-const buildingApp = process.argv.includes('export:embed');
+/** Xcode and Gradle bundle the app with `export:embed`, but reuse a bundle that `expo run` made. */
+const buildingApp = process.argv.some(word => /^(export:embed|run(:\w+)?)$/.test(word));
 
 config.resolver.resolveRequest = (context, name, platform) => {
   if (buildingApp && !context.dev) requireServerAddress();
