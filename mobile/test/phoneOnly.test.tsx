@@ -1,7 +1,9 @@
+import { spawnSync } from 'node:child_process';
+
 import { afterEach, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Modal, Platform } from 'react-native';
 
 import { confirm } from '@shared/kit/confirm';
@@ -56,6 +58,26 @@ it('asks over a sheet without stacking modals, and Back closes only the question
   expect(await agreed).toBe(false);
   expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
 });
+
+it('shrinks a list to the space above the keyboard', async () => {
+  await launch(world.me, '/directory');
+  const room = within(screen.UNSAFE_getByProps({ behavior: 'padding' }));
+  expect(await room.findByText(/^Friend /)).toBeOnTheScreen();
+});
+
+it.each(['export:embed', `run:${Platform.OS}`])(
+  'stops expo %s without a server’s address',
+  command => {
+    const resolve = `require('./metro.config.cjs').resolver.resolveRequest({ resolveRequest() {} }, 'app')`;
+    const bundleFor = EXPO_PUBLIC_SERVER_URL =>
+      spawnSync(process.execPath, ['--eval', resolve, command], {
+        env: { ...process.env, EXPO_PUBLIC_SERVER_URL },
+        encoding: 'utf8',
+      });
+    expect(bundleFor('').stderr).toContain('Error: A release build needs its server.');
+    expect(bundleFor('https://intro.example.org').status).toBe(0);
+  },
+);
 
 it('takes a time from the picker', async () => {
   const onChange = jest.fn();

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 
 import type { Pages } from '@core/api/reads';
+import { AboveKeyboard } from '@core/device/keyboard';
 
 import { Divider, Stack } from './Layout';
 import { ListCell } from './ListCell';
@@ -53,31 +54,32 @@ export function ListScreen<Item>({
 
   return (
     <ScreenFrame>
-      <FlashList
-        {...rows}
-        data={items}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={pulling}
-        onRefresh={refetch && pull}
-        onEndReachedThreshold={1.5}
-        onEndReached={() => hasNextPage && void fetchNextPage?.()}
-        CellRendererComponent={ListCell}
-        ItemSeparatorComponent={Divider}
-        ListHeaderComponent={
-          <Stack inset style={styles.listTop}>
-            <ScreenTitle {...{ title, lead, actions }} />
-            {header}
-          </Stack>
-        }
-        ListFooterComponent={
-          <Stack inset style={styles.listEnd}>
-            {end()}
-          </Stack>
-        }
-      />
+      <AboveKeyboard>
+        <FlashList
+          {...rows}
+          data={items}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshing={pulling}
+          onRefresh={refetch && pull}
+          onEndReachedThreshold={1.5}
+          onEndReached={() => hasNextPage && void fetchNextPage?.()}
+          CellRendererComponent={ListCell}
+          ItemSeparatorComponent={Divider}
+          ListHeaderComponent={
+            <Stack inset style={styles.listTop}>
+              <ScreenTitle {...{ title, lead, actions }} />
+              {header}
+            </Stack>
+          }
+          ListFooterComponent={
+            <Stack inset style={styles.listEnd}>
+              {end()}
+            </Stack>
+          }
+        />
+      </AboveKeyboard>
     </ScreenFrame>
   );
 }
