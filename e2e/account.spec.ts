@@ -21,6 +21,12 @@ test('an invited person signs up, and an address in any spelling is one account'
 }) => {
   const bo = await community.join('Bo Lindqvist');
   const { code } = await bo.post('/invites', { contact: 'ana@example.com' });
+  const member = await open(await community.join('Cleo'), { path: `/join/${code}` });
+  await expect(heading(member, 'You are already a member')).toBeVisible();
+  await expect(text(member, 'This invite from Bo Lindqvist is left unused')).toBeVisible();
+  await button(member, 'Continue').click();
+  await expect(tab(member, 'Home')).toBeVisible();
+
   const page = await open(null, { path: `/join/${code}` });
   await expect(text(page, 'Bo Lindqvist vouched for you.')).toBeVisible();
 

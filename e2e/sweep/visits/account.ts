@@ -13,6 +13,11 @@ export const visits = {
     params: ({ invite }) => ({ code: invite.code }),
     act: page => expect(text(page, 'vouched for you')).toBeVisible(),
   },
+  'SignUp: as a member': {
+    as: 'me',
+    params: ({ invite }) => ({ code: invite.code }),
+    act: page => expect(text(page, 'left unused')).toBeVisible(),
+  },
   ForgotPassword: {
     async act(page) {
       await field(page, 'E-mail address').fill(`${crypto.randomUUID()}@example.com`);

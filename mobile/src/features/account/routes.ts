@@ -15,7 +15,7 @@ const stages = ['signedOut', 'onboarding', 'suspended', 'member'] as const;
 
 export const accountRoutes = {
   SignIn: { path: 'sign-in', title: 'Sign in', stages: ['signedOut'] },
-  SignUp: { path: 'join/:code?', title: 'Create an account', stages: ['signedOut'] },
+  SignUp: { path: 'join/:code?', title: 'Join', stages },
   ForgotPassword: { path: 'forgot-password', title: 'Forgot your password?', stages },
   ResetPassword: { path: 'reset-password', title: 'Choose a new password', stages },
   Rules: { path: 'rules', title: 'Rules and privacy', stages },

@@ -21,6 +21,12 @@ export const WORDS = {
   haveAccount: 'I already have an account',
   agreement: 'By joining, you agree to the community rules.',
   vouched: (name: string) => `${isolate(name)} vouched for you.`,
+  alreadyMember: 'You are already a member',
+  needsNoInvite: 'You are signed in, so you need no invite.',
+  leftUnused: (name: string) =>
+    `This invite from ${isolate(name)} is left unused, so it still works for someone new.`,
+  inviteClosed: 'This invite is no longer open.',
+  carryOn: 'Continue',
   rules: 'Rules and privacy',
   reading: 'Reading options',
   signedOutByServer: 'You were signed out. Sign in again to carry on.',
