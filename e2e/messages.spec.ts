@@ -33,7 +33,7 @@ test('two members talk live, with drafts, dots, links, copying and reporting', a
   community,
   open,
 }) => {
-  const { ana, ben, stored } = await pairIn(community);
+  const { ana, ben, stored, path } = await pairIn(community);
   const bens = await open(ben, {
     path: '/messages',
     permissions: ['clipboard-read', 'clipboard-write'],
@@ -84,10 +84,23 @@ test('two members talk live, with drafts, dots, links, copying and reporting', a
   await expect(text(anas, 'This conversation is closed.')).toBeVisible();
   await expect(field(anas, 'Message')).toBeHidden();
   await expect(text(anas, 'A firmware engineer')).toBeHidden();
+  await button(anas, 'Block or report').click();
+  await button(anas, /^Block Hide/).click();
+  await button(anas, 'Block', { exact: true }).click();
+  await expect.poll(async () => (await ana.get('/blocks')).items).toMatchObject([{ id: ben.id }]);
+
   await button(bens, 'Blocked member').click();
+  await button(bens, 'Report this member').click();
+  await expect(bens).toHaveURL(`/report?memberId=${ana.id}`);
+  await button(bens, 'Back').click();
   await button(bens, 'Blocked member: One more').click();
   await button(bens, 'Report message').click();
   await expect(bens).toHaveURL(/\/report\?messageId=/);
+
+  await ben.delete('/me', { password: ben.password });
+  await anas.goto(path);
+  await button(anas, 'Report their last message').click();
+  await expect(anas.getByRole('heading', { name: 'Report a message' })).toBeVisible();
 });
 
 test('a long thread opens at its end, follows new messages and pages back to its start', async ({

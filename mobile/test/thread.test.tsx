@@ -1,7 +1,7 @@
 import { chatApi } from '@intro-network/contracts/chat';
 import { expect, it, jest } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { callApi } from '@core/api/http';
 import { ChatSource } from '@core/chat/chatSource';
@@ -15,7 +15,9 @@ it('sends, retries, hears and opens links through the in-process chat', async ()
   const wrapper = ({ children }) => <ChatSource value={chat}>{children}</ChatSource>;
   await launch(me, `/messages/${other.id}`, { wrapper });
   await screen.findByText(/Say hello/);
-  const { id: conversationId } = await callApi(chatApi.read, { params: { id: other.id } });
+  const { id: conversationId, other: card } = await callApi(chatApi.read, {
+    params: { id: other.id },
+  });
 
   chat.setUp(false);
   fireEvent.changeText(screen.getByLabelText('Message'), 'Shall we meet?');
@@ -32,4 +34,10 @@ it('sends, retries, hears and opens links through the in-process chat', async ()
   expect(openURL).toHaveBeenCalledWith('https://example.org/slots');
   expect(screen.queryByText('ftp://example.org')).toBeNull();
   expect(screen.getAllByTestId('bubble')).toHaveLength(2);
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words),
+  ).toEqual([
+    'Not sent',
+    `\u2068${card.name}\u2069: Book at example.org/slots or ftp://example.org`,
+  ]);
 });

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { AboveKeyboard } from '@core/device/keyboard';
 import { ListCell } from '@shared/kit/ListCell';
-import { Notice } from '@shared/kit/Notice';
 import { ScreenFrame } from '@shared/kit/Screen';
 import { Loaded } from '@shared/kit/States';
 import { useLook } from '@theme/look';
@@ -15,6 +14,7 @@ import { useThread } from '../hooks/useThread';
 import type { Line } from '../services/lines';
 import { MESSAGES, nameIn } from '../wording';
 import { Bubble } from './Bubble';
+import { ClosedNotice } from './ClosedNotice';
 import { Composer } from './Composer';
 import { LineSheet } from './LineSheet';
 import { ThreadName } from './ThreadName';
@@ -32,7 +32,7 @@ const FOLLOW_THE_END = {
 
 /** With large text nothing is pinned: the name and the composer scroll with the messages. */
 export function ThreadView({ conversation }: { conversation: ConversationDetails }) {
-  const { other, readOnly, youBlocked } = conversation;
+  const { other, readOnly } = conversation;
   const styles = useStyles();
   const { stacked } = useLook();
   const list = useRef<FlashListRef<Line>>(null);
@@ -56,7 +56,7 @@ export function ThreadView({ conversation }: { conversation: ConversationDetails
           }}
         />
       ) : (
-        <Notice icon="lock-closed" message={youBlocked ? MESSAGES.youBlocked : MESSAGES.readOnly} />
+        <ClosedNotice conversation={conversation} />
       )}
     </View>
   );

@@ -1,12 +1,13 @@
-import type { ConversationDetails } from '@intro-network/contracts/chat';
+import type { ChatMessage, ConversationDetails } from '@intro-network/contracts/chat';
 import { randomUUID } from 'expo-crypto';
-import { use, useEffect, useRef } from 'react';
+import { use, useEffect, useEffectEvent, useRef } from 'react';
 
 import { problemOf } from '@core/api/http';
 import type { ChatChannel } from '@core/chat/chat';
 import { ChatSource } from '@core/chat/chatSource';
 import { forgetUnsent, noteAttempt, noteFailure, type Unsent } from '@core/chat/unsent';
 import { speak } from '@core/device/speak';
+import { useOnScreen } from '@core/useOnScreen';
 
 import { catchUp, receive } from '../services/history';
 import { MESSAGES } from '../wording';
@@ -16,11 +17,19 @@ export function useChannel({ id, other, readOnly }: ConversationDetails) {
   const chat = use(ChatSource);
   const channel = useRef<ChatChannel>(undefined);
   const memberId = readOnly ? undefined : other?.id;
+  const onScreen = useOnScreen();
+
+  // Beneath another screen, the notification banner speaks instead.
+  const hear = useEffectEvent((message: ChatMessage) => {
+    void receive(message);
+    if (onScreen && message.senderId === other?.id)
+      speak(MESSAGES.spoken(other.name, message.text));
+  });
 
   useEffect(() => {
     if (!memberId) return;
     const opened = chat.open(memberId, {
-      onMessage: message => void receive(message),
+      onMessage: message => hear(message),
       onConnected: () => void catchUp(id),
     });
     channel.current = opened;
