@@ -93,9 +93,9 @@ test('a lost reply makes one note, and a stale edit lets the member choose', asy
   await expect.poll(() => notesOf(ana)).toMatchObject([{ discussed: 'Second', version: 2 }]);
   await expect(row(page, 'Second')).not.toContainText('Not sent yet');
 
-  async function editElsewhere(discussed) {
+  async function editElsewhere(discussed, subjectUserId = null) {
     const [{ id, version }] = await notesOf(ana);
-    const blank = { subjectUserId: null, metAt: '', followUps: '' };
+    const blank = { subjectUserId, metAt: '', followUps: '' };
     await ana.put(`/notes/${id}`, { ...blank, discussed, version });
   }
 
@@ -121,6 +121,23 @@ test('a lost reply makes one note, and a stale edit lets the member choose', asy
   await expect
     .poll(() => notesOf(ana))
     .toMatchObject([{ discussed: 'On the train' }, { discussed: 'At the desk' }]);
+
+  await test.step('a person named elsewhere is not overwritten unasked', async () => {
+    const ben = await community.join('Ben Okoro');
+    await expect(row(page, 'On the train')).not.toContainText('Not sent yet');
+    await row(page, 'On the train').click();
+    await field(page, 'Discussed').fill('On the tram');
+    await editElsewhere('On the train', ben.id);
+    // Once the device has the new version, the server would accept a save over it.
+    await page.waitForFunction(id => {
+      const shelves = Object.keys(localStorage).filter(key => key.startsWith('notes-'));
+      return shelves.some(key => localStorage[key].includes(id));
+    }, ben.id);
+    await button(page, 'Save note').click();
+    await expect(text(page, 'This note was also changed on another device.')).toBeVisible();
+    await button(page, 'Keep the other text').click();
+    await expect(row(page, 'On the train')).toContainText('Ben Okoro');
+  });
 });
 
 test('a queued note is neither sent nor shown as the next member on the device', async ({

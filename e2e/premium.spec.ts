@@ -1,4 +1,5 @@
 import { DAY } from '../backend/src/platform/clock';
+import { tapSockets } from './support/outages';
 import { button, expect, field, test, text } from './support/test';
 
 test('the teaser leads through the trial to my visitors, who are hidden again when it ends', async ({
@@ -31,6 +32,35 @@ test('the teaser leads through the trial to my visitors, who are hidden again wh
   await expect(text(page, 'Your free trial ended on')).toBeVisible();
   await expect(button(page, 'Buy the monthly plan')).toBeVisible();
   await expect(button(page, 'Try it free')).toHaveCount(0);
+});
+
+test('Restore purchases finds Premium that the app had not heard of, and it ends while the app is open', async ({
+  community,
+  open,
+}) => {
+  const ana = await community.join('Ana');
+  const page = await open(null);
+  await page.clock.install();
+  (await tapSockets(page)).down = true;
+  await page.reload();
+  await field(page, 'E-mail address').fill(ana.email);
+  await field(page, 'Password').fill(ana.password);
+  await button(page, 'Sign in').click();
+  await button(page, 'Profile').click();
+  await button(page, 'Restore purchases').click();
+  await expect(text(page, 'no current purchase to restore')).toBeVisible();
+  await button(page, 'Dismiss').click();
+
+  await community.grantPremium(ana);
+  await button(page, 'Restore purchases').click();
+  await expect(text(page, 'You have Premium.')).toBeVisible();
+  await expect(text(page, 'Active until')).toBeVisible();
+
+  const end = Date.parse((await ana.get('/me')).premiumExpiresAt);
+  community.advance(end - community.now());
+  await page.clock.setSystemTime(end);
+  await page.clock.fastForward('00:15');
+  await expect(text(page, 'AI drafts, viewers and more')).toBeVisible();
 });
 
 test('Refine offers wording to leave, take and undo, and saves nothing', async ({
