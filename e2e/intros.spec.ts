@@ -59,6 +59,44 @@ test('“I know someone” finds a connection by name or shared words, and sends
   await expect.poll(() => sectionOf(brid, 'awaiting')).toMatchObject([{ reason: '' }]);
 });
 
+test('an intro is made offline from the feed, quoting a right-to-left need in isolation', async ({
+  community,
+  open,
+}) => {
+  const need = 'مهندس LoRa!';
+  const [me, ana, ben, zoe] = [
+    await community.join('Cleo'),
+    await community.join('Ana', { needNow: need }),
+    await community.join('Ben'),
+    await community.join('Zoe', { openTo: 'LoRa reviews' }),
+  ];
+  for (const other of [ana, ben, zoe]) await community.connect(me, other);
+  const page = await open(me, { viewport: { width: 390, height: 4000 } });
+  const offer = button(page, 'I know someone: Ana');
+  const rows = button(page, /^(Ben|Zoe)/);
+  await expect(offer).toBeVisible();
+  await page.waitForFunction(() => localStorage.cache?.includes('"/connections"'));
+
+  await page.context().setOffline(true);
+  await offer.click();
+  await expect(rows).toContainText(['Ben', 'Zoe']);
+  await field(page, 'Search your connections').fill('be');
+  await expect(rows).toHaveText([/Ben/]);
+  await button(page, 'Clear search').click();
+  await page.getByRole('checkbox', { name: 'Shares words' }).click();
+  await expect(rows).toHaveText([/Zoe/]);
+  await rows.click();
+  await button(page, 'Send intro').click();
+  await expect(text(page, 'Will send when online')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => sectionOf(zoe, 'awaiting'))
+    .toMatchObject([{ reason: `Ana needs: “\u2068${need}\u2069”` }]);
+  await button(page, 'I can help: Ana').click();
+  await expect(field(page, 'Message')).toHaveValue(`Need right now: “\u2068${need}\u2069”\n\n`);
+});
+
 test('the request composer keeps its text, queues offline, and gives way to a crossing request', async ({
   community,
   open,

@@ -3,6 +3,8 @@ import { indexTerms, queryTerms, searchMatcher } from '@intro-network/contracts/
 import { SIGNAL_KINDS, type SignalKind, type SignalSet } from '@intro-network/contracts/signals';
 import { pick } from 'es-toolkit';
 
+import { cardTerms } from '@shared/members/cardTerms';
+
 export interface Narrowing {
   q: string;
   kind?: SignalKind;
@@ -27,10 +29,7 @@ export function narrowSaved<Member extends MemberCard>(
   now: number,
 ) {
   const matches = searchMatcher(q);
-  const searched = ({ name, headline, signals }: Member) =>
-    kind
-      ? termsIn(signals, kind)
-      : [...indexTerms(`${name} ${headline}`), ...SIGNAL_KINDS.flatMap(k => termsIn(signals, k))];
+  const searched = (member: Member) => (kind ? termsIn(member.signals, kind) : cardTerms(member));
   return saved.filter(
     member =>
       matches(searched(member)) && (!available || Date.parse(member.availableUntil ?? '') > now),

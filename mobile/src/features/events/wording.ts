@@ -90,7 +90,7 @@ export const ROOM = {
   answer: 'Answer their request',
   about: (action: string, name: string) => `${action}: ${isolate(name)}`,
   greeting: (title?: string) =>
-    `Hello from ${title ? `“${title}”` : 'the same room'}. Shall we connect?`,
+    `Hello from ${title ? `“${isolate(title)}”` : 'the same room'}. Shall we connect?`,
   requestLabel: (name: string) => `Your request to ${isolate(name)}`,
 };
 

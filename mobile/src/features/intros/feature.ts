@@ -1,4 +1,5 @@
 import type { Feature } from '@core/routes';
+import { ConnectionKeeper } from '@shared/members/savedConnections';
 
 import { useAnythingAwaiting } from './hooks/useSection';
 import type { introsRoutes } from './routes';
@@ -19,4 +20,5 @@ export const introsFeature: Feature<typeof introsRoutes> = {
     FulfilAsk: FulfilAskScreen,
   },
   useDot: useAnythingAwaiting,
+  Background: ConnectionKeeper,
 };

@@ -160,7 +160,7 @@ export const MAKE = {
   reason: 'Why they should meet (optional)',
   hint: 'Both of them will read this. They connect only if both accept.',
   quoteSignal: (author: Named, kind: SignalKind, text: string) =>
-    `${named(author)} ${SIGNAL_LEADS[kind]}: “${text}”`,
+    `${named(author)} ${SIGNAL_LEADS[kind]}: “${isolate(text)}”`,
   notQuoted: (author: Named) =>
     `${named(author)} shares this signal with connections only, so it is not quoted.`,
   passOnNote: (asker: Named) => `Use ${named(asker)}’s note`,

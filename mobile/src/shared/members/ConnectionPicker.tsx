@@ -1,12 +1,7 @@
-import { directoryApi } from '@intro-network/contracts/directory';
 import type { MemberCard } from '@intro-network/contracts/members';
-import { indexTerms, queryTerms } from '@intro-network/contracts/search';
-import { sharedWordForms } from '@intro-network/contracts/sharedWords';
-import type { SignalKind } from '@intro-network/contracts/signals';
-import { intersection } from 'es-toolkit';
+import { queryTerms } from '@intro-network/contracts/search';
 import { type ReactNode, useState } from 'react';
 
-import { usePages } from '@core/api/reads';
 import { openTab } from '@core/routes';
 
 import { useSearch } from '../forms/useSearch';
@@ -14,12 +9,13 @@ import { Button } from '../kit/Button';
 import { Chip } from '../kit/Choices';
 import { Row } from '../kit/Layout';
 import { ListScreen } from '../kit/ListScreen';
-import { Mark } from '../kit/Notice';
+import { Mark, Notice } from '../kit/Notice';
 import type { TitleProps } from '../kit/Screen';
 import { SearchField } from '../kit/SearchField';
 import { NothingHere } from '../kit/States';
 import { SignalList } from '../signals/SignalList';
 import { MemberRow } from './MemberHeader';
+import { type SharedSignal, useConnectionSearch } from './useConnectionSearch';
 
 const WORDS = {
   search: 'Search your connections',
@@ -28,6 +24,7 @@ const WORDS = {
   noneShares: 'None of these connections shares a word with this signal.',
   showAll: 'Show everyone',
   nobody: 'You have no connection to choose here yet.',
+  partial: 'You are offline, so this lists only the connections saved on this device.',
   findPeople: 'Open the Directory',
 };
 
@@ -37,30 +34,22 @@ interface Props extends TitleProps {
   onPick: (member: MemberCard) => void;
   exceptId?: string;
   /** Offers to narrow the list to those whose signals share words with this one. */
-  signal?: { memberId: string; kind: SignalKind; text: string };
+  signal?: SharedSignal;
   /** Why a connection cannot be chosen, if they cannot. */
   barred?: (member: MemberCard) => string | undefined;
 }
-
-const signalTerms = ({ signals }: MemberCard) =>
-  Object.values(signals).flatMap(({ text }) => indexTerms(text));
 
 /** A whole screen for choosing one of my connections: alphabetical, with signals, and searchable. */
 export function ConnectionPicker({ header, onPick, exceptId, signal, barred, ...title }: Props) {
   const [narrowing, setNarrowing] = useState(false);
   const { q, field } = useSearch();
   const shared = narrowing ? signal : undefined;
-  const list = usePages(
-    directoryApi.connections,
-    { query: { q: q || undefined, sharesWith: shared?.memberId, sharedSignal: shared?.kind } },
-    { keepPrevious: true, fleeting: Boolean(q || shared) },
-  );
+  const { list, sharedTermsOf, partial } = useConnectionSearch(q, shared);
   const terms = queryTerms(q);
-  const forms = shared ? sharedWordForms(shared.text) : [];
 
   function row({ item }: { item: MemberCard }) {
     const why = barred?.(item);
-    const sharedTerms = shared ? intersection(signalTerms(item), forms) : [];
+    const sharedTerms = sharedTermsOf(item);
     return (
       <MemberRow member={item} terms={terms} disabled={Boolean(why)} onPress={() => onPick(item)}>
         {why ? (
@@ -109,6 +98,7 @@ export function ConnectionPicker({ header, onPick, exceptId, signal, barred, ...
               />
             </Row>
           )}
+          {partial && <Notice message={WORDS.partial} />}
         </>
       }
     />

@@ -4,6 +4,7 @@ import { type SignalKind, signalKind } from '@intro-network/contracts/signals';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { problemOf } from '@core/api/http';
 import { useRead } from '@core/api/reads';
 import type { ScreenProps } from '@core/routes';
 import { Button } from '@shared/kit/Button';
@@ -11,6 +12,7 @@ import { Notice } from '@shared/kit/Notice';
 import { Screen } from '@shared/kit/Screen';
 import { Loaded } from '@shared/kit/States';
 import { ConnectionPicker } from '@shared/members/ConnectionPicker';
+import { useSavedConnections } from '@shared/members/savedConnections';
 
 import { IntroSteps } from '../components/IntroSteps';
 import { MAKE } from '../wording';
@@ -25,7 +27,9 @@ interface Props {
 
 function WithFirstPerson({ id, picked, ...steps }: Props) {
   const profile = useRead(directoryApi.profile, { params: { id } });
-  const first = profile.data ?? picked;
+  const saved = useSavedConnections()?.items.find(member => member.id === id);
+  const offline = problemOf(profile.error).code === 'unavailable';
+  const first = profile.data ?? picked ?? (offline ? saved : undefined);
 
   if (first?.connected) {
     const mutualIds = new Set(profile.data?.mutuals.map(mutual => mutual.id));
