@@ -302,6 +302,7 @@ describe('submitting an event', () => {
     ['title', { title: ' ' }],
     ['url', { url: 'javascript:alert(1)' }],
     ['url', { url: 'not a link' }],
+    ['url', { url: 'hello@example.com' }],
     ['timeZone', { timeZone: 'Mars/Olympus' }],
     ['timeZone', { timeZone: '+05:00' }],
     ['startsAt', { startsAt: '0000-01-01T00:00:00Z' }],

@@ -7,6 +7,8 @@ import { instantsAt, knownZone, wallClockAt, zonePlace } from './timeZones';
 
 const LINK_LENGTH = 2000;
 const HAS_SCHEME = /^[a-z][a-z\d+.-]*:(?!\d)/i;
+/** An e-mail address reads as a user at a site, and so does `trusted.com@other.com`. */
+const NOT_A_LINK = /\s|^\w+:\/*[^/\\?#]*@/;
 const webAddress = z.url({ protocol: /^https?$/, hostname: /\./ });
 
 const IN_RANGE = /^2[01]\d\d-/;
@@ -28,7 +30,7 @@ const link = storableString('The link')
   .max(LINK_LENGTH, 'That link is too long.')
   .overwrite(typed => (!typed || HAS_SCHEME.test(typed) ? typed : `https://${typed}`))
   .refine(
-    typed => !typed || (!/\s/.test(typed) && webAddress.safeParse(typed).success),
+    typed => !typed || (!NOT_A_LINK.test(typed) && webAddress.safeParse(typed).success),
     'Enter a web address, such as https://example.com.',
   );
 
