@@ -21,10 +21,9 @@ export const memberStanding = named.extend({
 });
 export type MemberStanding = z.infer<typeof memberStanding>;
 
-export const standingFilter = z.enum(['curators', 'suspended', 'premium'], {
+const standingFilter = z.enum(['curators', 'suspended', 'premium'], {
   error: 'The filter must be "curators", "suspended" or "premium".',
 });
-export type StandingFilter = z.infer<typeof standingFilter>;
 
 export const standingQuery = pageQuery.extend({
   q: searchField.optional(),

@@ -44,7 +44,7 @@ export function describeMoment(at: Moment, timeZone: string): string {
 }
 
 /** "Mon 1 Jul 2030, 18:00 to 20:00", as clocks in the given zone read. */
-export function describeSpan({ startsAt, endsAt, timeZone }: EventTimes): string {
+function describeSpan({ startsAt, endsAt, timeZone }: EventTimes): string {
   const [start, end] = [readClock(startsAt, timeZone), readClock(endsAt, timeZone)];
   return `${start.day}, ${start.time} to ${end.day === start.day ? '' : `${end.day}, `}${end.time}`;
 }

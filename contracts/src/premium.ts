@@ -75,7 +75,7 @@ export const billingApi = {
 };
 
 /** A signal that is too long to save can still be refined into one that fits. */
-export const REFINABLE_LENGTH = 3 * TEXT_LIMITS.signal;
+const REFINABLE_LENGTH = 3 * TEXT_LIMITS.signal;
 
 const roughSignal = z.object({
   kind: signalKind,

@@ -15,7 +15,7 @@ const REGIONS = [
 ];
 
 /** A reading of a clock, with no zone: `2030-07-01T18:00`. */
-export type WallClock = string;
+type WallClock = string;
 
 // Only the parts of Intl that Hermes has: @date-fns/tz would need polyfills there.
 const clockOf = memoize(

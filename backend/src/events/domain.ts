@@ -12,7 +12,7 @@ import { fieldRefusal, notFound, Refusal } from '../platform/refusal';
 import type { events, rsvps } from '../platform/tables/events';
 
 export type EventRow = typeof events.$inferSelect;
-export type RsvpRow = typeof rsvps.$inferSelect;
+type RsvpRow = typeof rsvps.$inferSelect;
 type Span = Pick<EventRow, 'startsAt' | 'endsAt'>;
 
 const refused = (message: string) => new Refusal('refused', message);

@@ -26,7 +26,7 @@ async function quotaOf(reading: ReadingAs) {
 }
 
 /** When the viewer may again approach a member who declined them, or null if they may now. */
-export async function waitAfterDecline({ db, now, viewerId }: ReadingAs, memberId: string) {
+async function waitAfterDecline({ db, now, viewerId }: ReadingAs, memberId: string) {
   const { declinedAt } = onlyRow(
     await db
       .select({ declinedAt: max(respondedAt) })

@@ -3,8 +3,10 @@ import { requestsApi } from '@intro-network/contracts/requests';
 
 import type { Platform } from '../platform/platform';
 import { readAllowance } from './allowance';
+import { acceptIntro, endIntro } from './answering';
+import { askForIntro } from './asking';
 import { closeForMember, closeForPair } from './closing';
-import { acceptIntro, askForIntro, endIntro, fulfilAsk, makeIntro } from './intros';
+import { fulfilAsk, makeIntro } from './proposing';
 import { answerRequest, sendRequest } from './requests';
 import { listSection } from './sections';
 import { readIntro, readRequest } from './views';

@@ -1,5 +1,12 @@
-import { type Intro, INTRO_ENDED, type IntroStatus } from '@intro-network/contracts/intros';
+import {
+  type Intro,
+  INTRO_ENDED,
+  type IntroOutcome,
+  type IntroStatus,
+} from '@intro-network/contracts/intros';
+import { INTRO_LIFE_DAYS } from '@intro-network/contracts/limits';
 
+import { after, DAY } from '../platform/clock';
 import { Refusal } from '../platform/refusal';
 import type { intros } from '../platform/tables/introductions';
 
@@ -12,8 +19,16 @@ interface Viewing {
   now: Date;
 }
 
-export const PROPOSED_STATUSES: StoredStatus[] = ['proposed', 'acceptedByA', 'acceptedByB'];
-export const OPEN_STATUSES: StoredStatus[] = ['requested', ...PROPOSED_STATUSES];
+export const OPEN_STATUSES: StoredStatus[] = [
+  'requested',
+  'proposed',
+  'acceptedByA',
+  'acceptedByB',
+];
+
+export const lifeFrom = (now: Date) => after(now, INTRO_LIFE_DAYS * DAY);
+
+export const peopleIn = (intro: IntroRow) => [intro.introducerId, intro.personAId, intro.personBId];
 
 const statusAt = ({ status, expiresAt }: IntroRow, now: Date): StoredStatus =>
   OPEN_STATUSES.includes(status) && expiresAt <= now ? 'expired' : status;
@@ -46,6 +61,12 @@ export function shownState(intro: IntroRow, viewing: Viewing) {
     myAnswer: accepted ? ('accepted' as const) : null,
   };
 }
+
+export const outcomeOf = (
+  viewing: Viewing,
+  intro: IntroRow,
+  conversationId: string | null = null,
+): IntroOutcome => ({ ...shownState(intro, viewing), conversationId });
 
 function answerAsk(role: Intro['role'], move: IntroMove): StoredStatus {
   if (role !== 'introducer') {

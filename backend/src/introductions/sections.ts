@@ -11,7 +11,7 @@ import { connectRequests, intros, requestPendingAt } from '../platform/tables/in
 import { members } from '../platform/tables/members';
 import type { ReadingAs } from '../platform/work';
 import { introOpenAt } from './conditions';
-import { peopleIn } from './intros';
+import { peopleIn } from './introRules';
 import { counterpartIn, introTime, viewIntro, viewRequest } from './views';
 
 /** A closed item leaves its list this long after its expiry date, however and whenever it closed. */

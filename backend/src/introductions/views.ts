@@ -5,8 +5,8 @@ import type { ConnectRequest } from '@intro-network/contracts/requests';
 import { loadCards } from '../members/cards';
 import { notFound } from '../platform/refusal';
 import type { ReadingAs } from '../platform/work';
-import { type IntroRow, roleOf, shownState } from './introRules';
-import { findIntro, peopleIn } from './intros';
+import { findIntro } from './introRecords';
+import { type IntroRow, peopleIn, roleOf, shownState } from './introRules';
 import { type RequestRow, requestStatusAt } from './requestRules';
 import { findRequest } from './requests';
 

@@ -2,7 +2,7 @@ import { createTransport } from 'nodemailer';
 
 import type { Platform } from './platform';
 
-export interface Letter {
+interface Letter {
   to: string;
   subject: string;
   text: string;
