@@ -34,6 +34,14 @@ describe('a message', () => {
   it('quotes a signal that would not read on from its label', async () => {
     expect(await write({}, { workingOn: '土壌センサーの開発' })).toContain('“土壌センサーの開発”');
     expect(await write({}, { needNow: 'Who knows a lawyer?' })).toContain('“Who knows a lawyer?”');
+    expect(await write({}, { needNow: 'Not sure yet' })).toContain('“Not sure yet”');
+  });
+
+  it('neither cuts at a title nor greets one', async () => {
+    expect(await write({}, { workingOn: 'An app for Dr. Patel. Soon!' })).toContain(
+      'Dr. Patel. Would',
+    );
+    expect(['🚀 Sam Roe', 'Miss Sam Roe'].map(greetingFor)).toEqual(['Hi Sam,', 'Hi Sam,']);
   });
 
   it('takes no chance word for a link', async () => {
@@ -71,6 +79,9 @@ it.each([
   ['openTo', 'open to basically anything in order to learn, etc.', 'Anything to learn'],
   ['openTo', 'iOS contract work', 'iOS contract work'],
   ['openTo', 'Really!', 'Really!'],
+  ['needNow', 'Need for a designer', 'A designer'],
+  ['workingOn', 'A shop for Really Good Coffee', 'A shop for Really Good Coffee'],
+  ['workingOn', 'https://loam.example', 'https://loam.example'],
 ])('tightens %s “%s” to “%s”', async (kind, text, tight) => {
   expect(await builtInDrafter.refine({ kind, text, limit: 140 })).toBe(tight);
 });

@@ -2,10 +2,19 @@ import { UNITS_PER_CHARACTER } from '@intro-network/contracts/limits';
 import { cleanText, textField } from '@intro-network/contracts/text';
 
 const SENTENCES = new Intl.Segmenter('en', { granularity: 'sentence' });
-const TITLE = /^(dr|prof|mr|mrs|ms|mx|sir|rev)\.?$|^.{1,2}\.$/i;
+const TITLE = /^(dr|prof|mr|mrs|ms|miss|mx|sir|rev)\.?$|^.{1,2}\.$/i;
 
-export const sentencesOf = (text: string) =>
-  Array.from(SENTENCES.segment(text), ({ segment }) => segment);
+/** To the segmenter, "Dr. Patel" is two sentences. */
+const ENDS_IN_A_SHORT_FORM = /\b(?:Dr|Prof|Mr|Mrs|Ms|St|Mt|vs|e\.g|i\.e|U\.[SK])\. $/;
+
+export function sentencesOf(text: string): string[] {
+  const sentences: string[] = [];
+  for (const { segment } of SENTENCES.segment(text)) {
+    const begun = ENDS_IN_A_SHORT_FORM.test(sentences.at(-1) ?? '') ? sentences.pop() : '';
+    sentences.push(`${begun}${segment}`);
+  }
+  return sentences;
+}
 
 export const fits = (text: string, limit: number) =>
   textField('The draft', limit).safeParse(text).success;
@@ -24,6 +33,6 @@ export function fitTo(written: string, limit: number): string {
 
 /** Added after drafting, so that the name never reaches a drafter. */
 export function greetingFor(name: string): string {
-  const called = name.split(/[\s,]+/).find(word => word && !TITLE.test(word));
+  const called = name.split(/[\s,]+/).find(word => /^\p{L}/u.test(word) && !TITLE.test(word));
   return called ? `Hi ${called},` : 'Hi,';
 }

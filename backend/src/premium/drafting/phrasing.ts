@@ -25,7 +25,7 @@ const AS_YOU = new Map([
 
 /** Text that would not read on from "working on": a whole sentence, or another script. */
 const STANDS_ALONE =
-  /^(?:happy|glad|keen|can|will|need|want|looking|would|who|what|how)\b|\b(?:I|[Ww]e)\b|\?|^[^\p{Script=Latin}\p{N}\p{Sc}]/iu;
+  /^(?:happy|glad|keen|can|will|need|want|looking|would|who|what|how)\b|^not?(?: |$)|\b(?:I|[Ww]e)\b|\?|^[^\p{Script=Latin}\p{N}\p{Sc}]/iu;
 
 /** As in "Photograph the receipt and get a tax return". */
 const COMMAND = /^(?!\w+ing )[a-z]+ (?:the|your|an?) /i;
@@ -49,7 +49,8 @@ function midSentence(phrase: string): string {
   return DETERMINER.test(first) || !AFTER_A_NAME.test(rest) ? first.toLowerCase() + rest : phrase;
 }
 
-const firstSentence = (text: string) => (sentencesOf(text)[0] ?? text).replace(/[.!\s]+$/, '');
+const firstSentence = (text: string) =>
+  (sentencesOf(text)[0] ?? text).replace(/[.!\s]+$/, '') || text;
 const firstClause = (text: string) =>
   /^.{20,}?(?=[,;:] | [–—-] | \(| (?:who|which|so that|because) )/.exec(text)?.[0] ?? text;
 

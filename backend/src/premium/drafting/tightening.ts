@@ -14,7 +14,7 @@ const LEAD_INS: Record<SignalKind, RegExp> = {
     'working on|focus(?:ed|ing) on|(?:building|making|developing|creating)(?= (?:an?|the|my|our) )',
   ),
   needNow: opening(
-    '(?:looking|searching) for|seeking|in need of|could use|need(?! to )|want(?! to )',
+    '(?:looking|searching) for|seeking|in need of|could use|need(?! to )(?: for)?|want(?! to )',
   ),
   openTo: opening('open (?:to|for)|interested in|up for|available for'),
 };
@@ -22,6 +22,10 @@ const LEAD_INS: Record<SignalKind, RegExp> = {
 /** Words that add nothing. One that follows "a" or "an" stays, since the article depends on it. */
 const FILLER =
   /(?<!\b(?:an?|not) )(?<![\p{L}\p{N}-])(?:basically|essentially|actually|really|literally|honestly|hopefully|currently|(?:right now|at the moment)(?=[,.!]|$))(?![\p{L}\p{N}-]),?/giu;
+
+/** As in "a deck for Really Good Coffee". */
+const unlessInAName = (word: string, at: number) =>
+  at > 0 && /^[A-Z][a-z]/.test(word) ? word : '';
 
 const PLAINER: [RegExp, string][] = [
   [/\bin order to\b/gi, 'to'],
@@ -42,11 +46,11 @@ const tidy = (text: string) =>
 
 /** A signal without its lead-in, filler or closing stop. Its case is left as written. */
 export function tighten(kind: SignalKind, text: string): string {
-  const lean = tidy(tidy(text).replace(FILLER, '')).replace(LEAD_INS[kind], '');
+  const lean = tidy(tidy(text).replace(FILLER, unlessInAName)).replace(LEAD_INS[kind], '');
   const plain = PLAINER.reduce((so, [wordy, short]) => so.replace(wordy, short), lean);
   return tidy(plain) || text;
 }
 
 /** Capitalises a plain first word. One such as "iOS" or "example.org" is left alone. */
 export const sentenceCase = (text: string) =>
-  text.replace(/^\p{Ll}(?=[\p{Ll}'’-]*(?:[ ,:]|$))/u, letter => letter.toUpperCase());
+  text.replace(/^\p{Ll}(?=[\p{Ll}'’-]*[,:]?(?: |$))/u, letter => letter.toUpperCase());
