@@ -120,6 +120,28 @@ it('keeps everything acknowledged when it is killed in mid-stream', async () => 
   );
 });
 
+it.each(['writeSync', 'fsyncSync'])(
+  'stops without answering when the disk fails at %s',
+  async call => {
+    const full = join(DATA_DIR, `full-at-${call}`);
+    const failingDisk = `import fs from 'node:fs';
+    const real = fs.${call};
+    fs.${call} = (file, ...rest) => {
+      if (file <= 2 || !fs.existsSync(${JSON.stringify(full)})) return real(file, ...rest);
+      throw Object.assign(new Error('No space left'), { code: 'ENOSPC' });
+    };`;
+    const server = await startServer({
+      NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(failingDisk)}`,
+    });
+    const chat = await openChat(server, server.ana, ben);
+    fs.writeFileSync(full, '');
+
+    await expect(chat.say('Not on the disk')).rejects.toThrow('disconnected');
+    expect(await server.ended).toBe(1);
+    expect(server.output()).toContain('Check the disk and its free space');
+  },
+);
+
 it('refuses a second server on the same folder, and the first carries on', async () => {
   const first = await startServer();
   const second = spawnServer({ DATA_DIR });
