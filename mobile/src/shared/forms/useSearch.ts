@@ -1,19 +1,30 @@
-import { searchField } from '@intro-network/contracts/search';
-import { useEffect, useState } from 'react';
+import { queryTerms, searchField } from '@intro-network/contracts/search';
+import { useEffect, useMemo, useState } from 'react';
+import { createStore } from 'zustand';
 
 const PAUSE_MS = 200;
 
-/** State for a `SearchField`. `q` is the last valid search, taken once typing pauses. */
+/**
+ * State for a `SearchField`. `q` is the last valid search, taken once typing pauses, and `terms` are
+ * its words. What is typed lives in a store, so that a key redraws the field and not its screen.
+ */
 export function useSearch() {
-  const [value, onChangeText] = useState('');
+  const [typed] = useState(() => createStore(() => ''));
   const [q, setQ] = useState('');
-  const { data: cleaned, error } = searchField.safeParse(value);
+  const terms = useMemo(() => queryTerms(q), [q]);
 
   useEffect(() => {
-    if (cleaned === undefined) return;
-    const timer = setTimeout(() => setQ(cleaned), cleaned ? PAUSE_MS : 0);
-    return () => clearTimeout(timer);
-  }, [cleaned]);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stop = typed.subscribe(text => {
+      clearTimeout(timer);
+      const { data: cleaned } = searchField.safeParse(text);
+      if (cleaned !== undefined) timer = setTimeout(() => setQ(cleaned), cleaned ? PAUSE_MS : 0);
+    });
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, [typed]);
 
-  return { q, field: { value, onChangeText, error: error?.issues[0]?.message } };
+  return { q, terms, field: { typed } };
 }

@@ -1,3 +1,6 @@
+import { searchField } from '@intro-network/contracts/search';
+import { type StoreApi, useStore } from 'zustand';
+
 import { useLook } from '@theme/look';
 
 import { COMMON } from '../wording';
@@ -6,10 +9,16 @@ import { Icon } from './Icon';
 import { Stack } from './Layout';
 import { Tappable } from './Tappable';
 
-export function SearchField(props: FieldProps & { onChangeText: (text: string) => void }) {
+interface Props extends Pick<FieldProps, 'label' | 'hint'> {
+  /** From `useSearch`. */
+  typed: StoreApi<string>;
+}
+
+export function SearchField({ typed, ...props }: Props) {
+  const value = useStore(typed);
   const { stacked } = useLook();
   const clear = (
-    <Tappable aria-label={COMMON.clearSearch} onPress={() => props.onChangeText('')}>
+    <Tappable aria-label={COMMON.clearSearch} onPress={() => typed.setState('')}>
       <Stack centred>
         <Icon name="close-circle" size={22} maxScale={2} />
       </Stack>
@@ -22,7 +31,10 @@ export function SearchField(props: FieldProps & { onChangeText: (text: string) =
       autoCapitalize="none"
       autoCorrect={false}
       leading={!stacked && <Icon name="search" />}
-      trailing={props.value !== '' && clear}
+      trailing={value !== '' && clear}
+      value={value}
+      onChangeText={text => typed.setState(text)}
+      error={searchField.safeParse(value).error?.issues[0]?.message}
       {...props}
     />
   );

@@ -1,4 +1,5 @@
 import { SIGNAL_KINDS, SIGNAL_LABELS } from '@intro-network/contracts/signals';
+import { useStore } from 'zustand';
 
 import { Chip } from '@shared/kit/Choices';
 import { Row, Stack } from '@shared/kit/Layout';
@@ -11,6 +12,7 @@ import { WORDS } from '../wording';
 /** The filters share one row, so that the first results stay in sight above the keyboard. */
 export function DirectoryFilters({ controls }: { controls: ReturnType<typeof useNarrowing> }) {
   const { narrowing, field, kind: chosen, setKind, setAvailable } = controls;
+  const searching = useStore(field.typed, text => text !== '');
   return (
     <Stack>
       <SearchField label={WORDS.search} {...field} />
@@ -20,7 +22,7 @@ export function DirectoryFilters({ controls }: { controls: ReturnType<typeof use
           chosen={narrowing.available}
           onPress={() => setAvailable(!narrowing.available)}
         />
-        {field.value !== '' &&
+        {searching &&
           SIGNAL_KINDS.map(kind => (
             <Chip
               key={kind}

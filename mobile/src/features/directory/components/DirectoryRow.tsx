@@ -1,6 +1,7 @@
 import type { DirectoryEntry } from '@intro-network/contracts/directory';
 import { queryTerms } from '@intro-network/contracts/search';
 import { isEmptyObject } from 'es-toolkit';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useMe } from '@core/session/me';
@@ -19,7 +20,7 @@ interface Props {
   opensSection: boolean;
 }
 
-export function DirectoryRow({ member, narrowing, opensSection }: Props) {
+export const DirectoryRow = memo(function DirectoryRow({ member, narrowing, opensSection }: Props) {
   const styles = useStyles();
   const { section } = member;
   const terms = queryTerms(narrowing.q);
@@ -49,4 +50,4 @@ export function DirectoryRow({ member, narrowing, opensSection }: Props) {
       </MemberRow>
     </View>
   );
-}
+});

@@ -16,7 +16,7 @@ export function useNarrowing() {
   );
 
   function clear() {
-    field.onChangeText('');
+    field.typed.setState('');
     setKind(undefined);
     setAvailable(false);
   }

@@ -1,8 +1,8 @@
 import { doorApi, type Guest } from '@intro-network/contracts/events';
-import { useState } from 'react';
 
 import { usePages } from '@core/api/reads';
 import type { ScreenProps } from '@core/routes';
+import { useSearch } from '@shared/forms/useSearch';
 import { Button } from '@shared/kit/Button';
 import { Row, Stack } from '@shared/kit/Layout';
 import { ListScreen } from '@shared/kit/ListScreen';
@@ -44,8 +44,7 @@ function GuestRow({ eventId, guest }: { eventId: string; guest: Guest }) {
 }
 
 export function GuestListScreen({ route: { params } }: ScreenProps<'GuestList'>) {
-  const [typed, setTyped] = useState('');
-  const q = typed.trim();
+  const { q, field } = useSearch();
   const guests = usePages(
     doorApi.guests,
     { params: { id: params.id }, query: { q } },
@@ -55,7 +54,7 @@ export function GuestListScreen({ route: { params } }: ScreenProps<'GuestList'>)
   return (
     <ListScreen
       title={DOOR.byName}
-      header={<SearchField label={DOOR.search} value={typed} onChangeText={setTyped} />}
+      header={<SearchField label={DOOR.search} {...field} />}
       list={guests}
       keyExtractor={guest => guest.id}
       renderItem={({ item }) => <GuestRow eventId={params.id} guest={item} />}

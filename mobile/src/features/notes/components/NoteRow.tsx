@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { Row } from '@shared/kit/Layout';
 import { Mark } from '@shared/kit/Notice';
@@ -17,7 +18,12 @@ const MARKS = {
   overtaken: { icon: 'alert-circle', tone: 'error' },
 } as const;
 
-export function NoteRow({ note, terms }: { note: ShownNote; terms?: readonly string[] }) {
+interface Props {
+  note: ShownNote;
+  terms?: readonly string[];
+}
+
+export const NoteRow = memo(function NoteRow({ note, terms }: Props) {
   const navigation = useNavigation();
   const age = <Age at={note.createdAt} />;
   return (
@@ -34,4 +40,4 @@ export function NoteRow({ note, terms }: { note: ShownNote; terms?: readonly str
       {note.unsent && <Mark {...MARKS[note.unsent]} label={WORDS.states[note.unsent]} />}
     </Tappable>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { queryTerms, searchMatcher } from '@intro-network/contracts/search';
+import { searchMatcher } from '@intro-network/contracts/search';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
@@ -16,8 +16,7 @@ import { WORDS } from '../wording';
 export function NotesScreen() {
   const navigation = useNavigation();
   const { notes, download } = useNotes();
-  const { q: search, field } = useSearch();
-  const terms = useMemo(() => queryTerms(search), [search]);
+  const { q: search, terms, field } = useSearch();
   const found = useMemo(() => {
     const matches = searchMatcher(search);
     return search ? notes.filter(note => matches(searchTermsOf(note))) : notes;

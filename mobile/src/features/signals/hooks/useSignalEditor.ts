@@ -1,5 +1,6 @@
 import { SIGNAL_KINDS } from '@intro-network/contracts/signals';
 import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { discardRefused } from '@core/queue/store';
 import { leaveScreen } from '@core/routes';
@@ -46,6 +47,9 @@ export function useSignalEditor() {
     leaveScreen();
   }
 
-  const edited = form.watch(SIGNAL_KINDS).some(isEdited);
+  const edited = useWatch({
+    control: form.control,
+    compute: drafts => SIGNAL_KINDS.some(kind => isEdited(drafts[kind])),
+  });
   return { form, save, discard, edited };
 }
