@@ -34,7 +34,8 @@ function terms(text: string): string[] {
 
 /** The terms under which a text can be found. O'Brien is found by "brien" and by "obrien". */
 export function indexTerms(text: string): string[] {
-  return [...new Set([...terms(text), ...terms(text.replace(APOSTROPHES, ''))])];
+  const joined = text.replace(APOSTROPHES, '');
+  return [...new Set(joined === text ? terms(text) : [...terms(text), ...terms(joined)])];
 }
 
 /** The terms of a search. A text matches when each of them begins one of its index terms. */

@@ -1,5 +1,11 @@
+import { mapValues } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
+
 import { themedStyles } from '@theme/look';
 import { CARD_SHADOW, RADIUS, SPACE } from '@theme/tokens';
+
+/** Each axis by itself, so that a later `rowGap` wins in a browser as it does on a phone. */
+export const GAPS = StyleSheet.create(mapValues(SPACE, gap => ({ columnGap: gap, rowGap: gap })));
 
 export const useStyles = themedStyles(({ colours, scale, stacked }) => ({
   box: { maxWidth: '100%', minWidth: 0 },

@@ -3,9 +3,9 @@ import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'reac
 import { View, type ViewProps } from 'react-native';
 
 import { useLook } from '@theme/look';
-import { SPACE, type Space } from '@theme/tokens';
+import type { Space } from '@theme/tokens';
 
-import { useStyles } from './Layout.styles';
+import { GAPS, useStyles } from './Layout.styles';
 import { Words } from './Words';
 
 interface BoxProps extends ViewProps {
@@ -18,7 +18,7 @@ interface BoxProps extends ViewProps {
 
 function useBoxStyle({ gap = 'md', grow, inset }: BoxProps) {
   const styles = useStyles();
-  return [styles.box, { gap: SPACE[gap] }, grow && styles.grow, inset && styles.inset];
+  return [styles.box, GAPS[gap], grow && styles.grow, inset && styles.inset];
 }
 
 /** Children one above another. */

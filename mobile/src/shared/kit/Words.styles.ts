@@ -1,4 +1,9 @@
+import { mapValues } from 'es-toolkit';
+
 import { themedStyles } from '@theme/look';
+
+export const useVariants = themedStyles(({ type }) => type);
+export const useTones = themedStyles(({ colours }) => mapValues(colours, color => ({ color })));
 
 export const useStyles = themedStyles(({ colours, weights }) => ({
   wrapping: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },

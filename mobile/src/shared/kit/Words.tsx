@@ -1,11 +1,11 @@
 import type { Tone } from '@intro-network/contracts/palette';
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { useLook } from '@theme/look';
 import type { Variant } from '@theme/theme';
 
 import { runsRightToLeft } from './direction';
-import { useStyles } from './Words.styles';
+import { useStyles, useTones, useVariants } from './Words.styles';
 
 export interface WordsProps extends TextProps {
   variant?: Variant;
@@ -21,11 +21,12 @@ export interface WordsProps extends TextProps {
 const HEADING_LEVEL: Partial<Record<Variant, number>> = { title: 1, heading: 2 };
 
 /** All text goes through this, so that it follows the system's and the member's reading settings. */
-export function Words(props: WordsProps) {
+export const Words = memo(function Words(props: WordsProps) {
   const { variant = 'body', tone = 'text', strong, centred, plainText, style, ...rest } = props;
   const { level = HEADING_LEVEL[variant], ...textProps } = rest;
-  const { type, colours, weights } = useLook();
   const styles = useStyles();
+  const variants = useVariants();
+  const tones = useTones();
   const text = plainText ?? (typeof props.children === 'string' ? props.children : '');
 
   return (
@@ -36,16 +37,16 @@ export function Words(props: WordsProps) {
       {...textProps}
       style={[
         styles.wrapping,
-        type[variant],
-        { color: colours[tone] },
-        strong && weights.strong,
+        variants[variant],
+        tones[tone],
+        strong && styles.strong,
         runsRightToLeft(text) ? styles.rightToLeft : styles.leftToRight,
         centred && styles.centred,
         style,
       ]}
     />
   );
-}
+});
 
 /** A run inside `Words`, which keeps its size and direction. */
 export function Span({

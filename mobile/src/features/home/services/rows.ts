@@ -1,6 +1,5 @@
 import type { FeedEntry } from '@intro-network/contracts/feed';
 import type { SignalKind } from '@intro-network/contracts/signals';
-import { format } from 'date-fns/format';
 
 export type HomeRow = { key: string } & (
   | { type: 'top' | 'heading' | 'line' | 'foot' }
@@ -37,7 +36,7 @@ export function homeRows({ entries, line, reach, muted, undoable }: Contents): H
   let above = { day: '', isNew: true };
 
   for (const entry of shown) {
-    const day = format(entry.at, 'yyyy-MM-dd');
+    const day = new Date(entry.at).toDateString();
     const isNew = entry.position > line;
     if (rows.length > 0) {
       if (above.isNew && !isNew) rows.push(single('line'));
