@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, {
@@ -9,6 +8,7 @@ import Fastify, {
   LogController,
 } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Redis } from 'ioredis';
 
 import packageInfo from '../../../../package.json' with { type: 'json' };
@@ -66,7 +66,8 @@ export async function createApp(
     },
   );
 
-  await app.register(helmet, {
+  // Helmet's Fastify plugin would read these options again for every request.
+  const secure = helmet({
     contentSecurityPolicy: {
       directives: {
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
@@ -79,6 +80,7 @@ export async function createApp(
       },
     },
   });
+  app.addHook('onRequest', (request, reply, next) => secure(request.raw, reply.raw, () => next()));
   await app.register(rateLimit, {
     redis,
     hook: 'preParsing',

@@ -45,6 +45,9 @@ interface Wiring extends Pick<Transactor, 'transact'> {
   isPremium: PremiumCheck;
 }
 
+/** Half the usual work for a twentieth more bytes, and too little to hand to another thread. */
+const QUICK_COMPRESSION = { zlibOptions: { level: 3 }, syncThreshold: 64 * 1024 };
+
 const tokenOf = ({ headers }: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
 
@@ -88,6 +91,7 @@ export function createServe({ app, read, transact, isPremium }: Wiring) {
       method,
       url: `/api${path}`,
       bodyLimit: endpoint.maxBytes,
+      compress: QUICK_COMPRESSION,
       schema: {
         ...pickBy({ params, querystring: query, body }, Boolean),
         summary: endpoint.summary,
