@@ -21,6 +21,7 @@ describe('Networking Mode', () => {
     expect((await turnOn()).body.availableUntil).toBe(until);
     await expect.poll(() => socket.heard).toEqual([['changed', { topic: 'member', id: ana.id }]]);
     community.advance(HOUR - 1);
+    await community.platform.doChores();
     expect(await untilOf(ana)).toBe(until);
     community.advance(1);
     expect(await untilOf(ana)).toBeNull();

@@ -12,9 +12,11 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
+import { omit } from 'es-toolkit';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 
 import { MIGRATIONS } from '../src/main';
+import { searchVectorOf } from '../src/members/searchIndex';
 import { backUp } from '../src/operations/backup';
 import { listTables } from '../src/operations/catalogue';
 import { restore } from '../src/operations/restore';
@@ -64,11 +66,31 @@ function contentsOf(file) {
   return { rows, sequences: lines.at(-1).sequences };
 }
 
+/** A release's rows in today's shape. Search terms are derived, and are checked on their own. */
+function migrated({ rows, sequences }) {
+  function today(row) {
+    if (row.table === 'entitlements') return omit(row, ['started_at', 'ends_at']);
+    if (!('search_for_members' in row)) return row;
+    const held = rows.find(each => each.table === 'entitlements' && each.member_id === row.id);
+    return {
+      ...omit(row, ['search_for_members', 'search_for_connections']),
+      premium_since: held?.started_at ?? null,
+      premium_until: held?.ends_at ?? null,
+    };
+  }
+  return { rows: rows.map(today), sequences };
+}
+
 it.each(readdirSync(RELEASES))('opens %s whole, and carries it through a backup', async release => {
   const [embedded, target] = [{ DATA_DIR: newPath() }, await newStore()];
   await restoreTo(embedded, join(RELEASES, release));
   await restoreTo(target, await backUpFrom(embedded));
-  expect(contentsOf(await backUpFrom(target))).toMatchObject(contentsOf(join(RELEASES, release)));
+  await runOn(target, [], MIGRATIONS);
+  const carried = contentsOf(await backUpFrom(target));
+  expect(carried).toMatchObject(migrated(contentsOf(join(RELEASES, release))));
+  for (const member of carried.rows.filter(({ table }) => table === 'members')) {
+    expect(new Set(member.search.split(' '))).toEqual(new Set(searchVectorOf(member).split(' ')));
+  }
 
   const community = await startCommunity(target);
   onTestFinished(() => community.close());

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
+import { isWidespread, takeSample } from '../src/members/directory/sample';
+import { soughtStarts } from '../src/members/searchIndex';
 import { after, DAY, HOUR, MINUTE } from '../src/platform/clock';
 import { members } from '../src/platform/tables/members';
 import { completeProfile } from './support/people';
@@ -162,6 +164,40 @@ describe('search', async () => {
     }
     const farOff = cursorOf({ ...key, asOf: Number.MAX_SAFE_INTEGER });
     expect((await reader.send('GET', `/members?cursor=${farOff}`)).status).toBe(200);
+  });
+});
+
+describe('a word that many share', () => {
+  it('is found by walking the names, with the same answers as by the index', async () => {
+    const people = [];
+    for (const [at, name] of [...'ABCDEFGHIJKLMNOP'].entries()) {
+      const needNow = { text: 'Ubiquitous help', audience: at % 4 ? 'members' : 'connections' };
+      const person = await community.join(`${name}x`, { needNow });
+      if (at % 3 === 0) await community.grantPremium(person);
+      if (at % 2 === 0)
+        await person.put('/me/availability', { until: after(community.now(), HOUR) });
+      people.push(person);
+    }
+    await community.connect(people[0], people[4]);
+    await community.block(people[6], people[0]);
+    const queries = ['limit=1', 'limit=3&kind=needNow', 'limit=2&available=true', 'limit=100'];
+    const readEach = () =>
+      Promise.all(queries.map(query => readAll(people[0], `/members?q=ubiq&${query}`)));
+
+    const byIndex = await readEach();
+    const initials = byIndex.map(items => items.map(({ name }) => name[0]).join(''));
+    expect(initials).toEqual(['ADJPBCEFHKLNO', 'ADJPBCEFHKLNO', 'ACEKO', 'ADJPBCEFHKLNO']);
+
+    await community.platform.doChores();
+    const sample = await takeSample(community.platform.read());
+    const walked = (...search) => isWidespread(sample, soughtStarts(...search));
+    expect([walked('ubiq'), walked('ubiq', 'needNow')]).toEqual([true, true]);
+    expect([walked('ubiq', 'openTo'), walked('ubiq px'), walked('%')]).toEqual([
+      false,
+      false,
+      false,
+    ]);
+    expect(await readEach()).toEqual(byIndex);
   });
 });
 

@@ -3,20 +3,13 @@ import type { MemberStanding, StandingQuery } from '@intro-network/contracts/cur
 import { and, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
 
 import { entitledAt } from '../entitlements/application';
-import { searchQuery } from '../members/searchIndex';
+import { matchesDetails } from '../members/searchIndex';
 import { byName } from '../platform/keyset';
 import { toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { curators } from '../platform/tables/curation';
 import { members } from '../platform/tables/members';
-import { entitlements } from '../platform/tables/premium';
 import type { Reading, Work } from '../platform/work';
-
-const FILTERS = {
-  curators: isNotNull(curators.memberId),
-  suspended: isNotNull(members.suspendedAt),
-  premium: isNotNull(entitlements.memberId),
-};
 
 /** Unlisted and blocked members too. An account with no name yet shows only if it is a curator's. */
 export async function findMembers(
@@ -24,26 +17,31 @@ export async function findMembers(
   { q, only, cursor, limit }: StandingQuery,
 ): Promise<Page<MemberStanding>> {
   const { orderBy, resume, keyOf } = byName(cursor);
+  const filters = {
+    curators: isNotNull(curators.memberId),
+    suspended: isNotNull(members.suspendedAt),
+    premium: entitledAt(now),
+  };
   const rows = await db
     .select({
       id: members.id,
       name: members.name,
       headline: members.headline,
       profileComplete: members.profileComplete,
-      suspended: FILTERS.suspended.mapWith(Boolean),
-      isCurator: FILTERS.curators.mapWith(Boolean),
+      suspended: filters.suspended.mapWith(Boolean),
+      isCurator: filters.curators.mapWith(Boolean),
       joinedAt: members.createdAt,
-      premiumUntil: entitlements.endsAt,
+      premiumUntil:
+        sql<Date | null>`case when ${filters.premium} then ${members.premiumUntil} end`.mapWith(
+          members.premiumUntil,
+        ),
     })
     .from(members)
     .leftJoin(curators, eq(curators.memberId, members.id))
-    .leftJoin(entitlements, and(eq(entitlements.memberId, members.id), entitledAt(now)))
     .where(
       and(
-        only ? FILTERS[only] : or(ne(members.name, ''), FILTERS.curators),
-        q
-          ? sql`${members.searchForConnections} @@ ${searchQuery(q, 'details')}::tsquery`
-          : undefined,
+        only ? filters[only] : or(ne(members.name, ''), filters.curators),
+        q ? matchesDetails(q) : undefined,
         resume,
       ),
     )

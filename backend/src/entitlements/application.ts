@@ -1,23 +1,25 @@
-import { and, eq, gt, lte, type Placeholder } from 'drizzle-orm';
+import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 
+import { members } from '../platform/tables/members';
 import { entitlements } from '../platform/tables/premium';
 import type { Reading } from '../platform/work';
 
-/** The one rule for who is Premium: their entitlement has not ended. */
-export const entitledAt = (now: Date | Placeholder) => gt(entitlements.endsAt, now);
+/** The one rule for who is Premium: their entitlement has not ended. Null if they never had one. */
+export const entitledAt = (now: Date | SQL) => gt(members.premiumUntil, now);
 
 /** Who was Premium at an earlier time, whatever has begun or ended since. */
-export const wasEntitledAt = (then: Placeholder) =>
-  and(lte(entitlements.startedAt, then), entitledAt(then));
+export const wasEntitledAt = (then: SQL) => and(lte(members.premiumSince, then), entitledAt(then));
 
 /** A member's entitlement, ended or not. */
 export async function entitlementOf({ db, now }: Reading, memberId: string) {
-  const { source, endsAt, trialUsed } = entitlements;
-  const [entitlement] = await db
-    .select({ source, endsAt, trialUsed, active: entitledAt(now).mapWith(Boolean) })
+  const { source, trialUsed } = entitlements;
+  const active = entitledAt(now).mapWith(Boolean);
+  const [found] = await db
+    .select({ source, trialUsed, active, endsAt: members.premiumUntil })
     .from(entitlements)
+    .innerJoin(members, eq(members.id, entitlements.memberId))
     .where(eq(entitlements.memberId, memberId));
-  return entitlement;
+  return found?.endsAt ? { ...found, endsAt: found.endsAt } : undefined;
 }
 
 export async function isPremium(reading: Reading, memberId: string): Promise<boolean> {

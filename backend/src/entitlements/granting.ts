@@ -1,18 +1,23 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
+import { members } from '../platform/tables/members';
 import { entitlements } from '../platform/tables/premium';
 import type { Work } from '../platform/work';
 import { entitledAt } from './application';
 
-type Grant = Omit<typeof entitlements.$inferInsert, 'startedAt'>;
+type Grant = typeof entitlements.$inferInsert & { endsAt: Date };
 
 /** Sets when a member's Premium ends, and where it came from. */
-export async function setEntitlement(work: Work, grant: Grant) {
-  const startedAt = sql`case when ${entitledAt(work.now)}
-    then ${entitlements.startedAt} else excluded.started_at end`;
-  await work.db
+export async function setEntitlement({ db, now, announce }: Work, { endsAt, ...terms }: Grant) {
+  const premiumSince = sql`case when ${entitledAt(now)}
+    then ${members.premiumSince} else ${now.toISOString()} end`;
+  await db
+    .update(members)
+    .set({ premiumSince, premiumUntil: endsAt })
+    .where(eq(members.id, terms.memberId));
+  await db
     .insert(entitlements)
-    .values({ ...grant, startedAt: work.now })
-    .onConflictDoUpdate({ target: entitlements.memberId, set: { ...grant, startedAt } });
-  work.announce([grant.memberId], { topic: 'me', id: grant.memberId });
+    .values(terms)
+    .onConflictDoUpdate({ target: entitlements.memberId, set: terms });
+  announce([terms.memberId], { topic: 'me', id: terms.memberId });
 }

@@ -1,9 +1,9 @@
 import type { PageQuery } from '@intro-network/contracts/common';
 import type { CheckIn, Guest } from '@intro-network/contracts/events';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import { faceColumns, toFace, visibleTo } from '../members/cards';
-import { searchQuery } from '../members/searchIndex';
+import { matchesDetails } from '../members/searchIndex';
 import { byName } from '../platform/keyset';
 import { toPage } from '../platform/paging';
 import { notFound, Refusal } from '../platform/refusal';
@@ -66,10 +66,6 @@ export async function checkIn(work: WorkAs, eventId: string, shown: CheckIn) {
   return describeCheckIn(work, eventId, shown);
 }
 
-/** Weight A holds the name and headline: at the door, a word in a signal is no match. */
-const named = (q: string) =>
-  sql`ts_filter(${members.searchForMembers}, '{a}') @@ ${searchQuery(q)}::tsquery`;
-
 export async function listGuests(
   reading: ReadingAs,
   eventId: string,
@@ -77,7 +73,7 @@ export async function listGuests(
 ) {
   await requireHost(reading, await loadEvent(reading, eventId));
   const { orderBy, resume, keyOf } = byName(cursor);
-  const rows = await selectGuests(reading, eventId, and(q ? named(q) : undefined, resume))
+  const rows = await selectGuests(reading, eventId, and(q ? matchesDetails(q) : undefined, resume))
     .orderBy(...orderBy)
     .limit(limit + 1);
   return toPage(rows, limit, keyOf, toGuest);

@@ -13,7 +13,7 @@ import type { ReadingAs, Work, WorkAs } from '../platform/work';
 import { connectionIdsOf } from '../relations/application';
 import { cardColumns, toCard } from './cards';
 import { applySignalEdits, isComplete, type Profile } from './domain';
-import { searchColumns } from './searchIndex';
+import { searchVectorOf } from './searchIndex';
 
 export async function createMember({ db, now }: Work): Promise<string> {
   const made = await db.insert(members).values({ createdAt: now }).returning({ id: members.id });
@@ -67,7 +67,7 @@ async function reviseProfile(work: WorkAs, revise: (profile: Profile) => Revisio
     const profileComplete = isComplete(profile);
     await db
       .update(members)
-      .set({ ...profile, ...searchColumns(profile), profileComplete })
+      .set({ ...profile, search: searchVectorOf(profile), profileComplete })
       .where(eq(members.id, memberId));
     await announceProfile(work, memberId);
 

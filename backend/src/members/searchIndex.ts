@@ -1,8 +1,18 @@
 import { indexTerms, queryTerms } from '@intro-network/contracts/search';
-import { SIGNAL_KINDS, type SignalSet, visibleSignals } from '@intro-network/contracts/signals';
+import {
+  SIGNAL_KINDS,
+  type SignalKind,
+  type SignalSet,
+  visibleSignals,
+} from '@intro-network/contracts/signals';
+import { sql } from 'drizzle-orm';
 
-/** A tsvector's four weights mark where a word stands. Nothing is ranked by them. */
-const PLACE = { details: 'A', workingOn: 'B', needNow: 'C', openTo: 'D' } as const;
+import { members } from '../platform/tables/members';
+
+/** Each stored term begins with a letter for where it stands. `details` is the name and headline. */
+const MARKS = { details: 'd', workingOn: 'w', needNow: 'n', openTo: 'o' } as const;
+type Place = keyof typeof MARKS;
+const EVERYWHERE = Object.keys(MARKS) as Place[];
 
 interface Searchable {
   name: string;
@@ -10,32 +20,44 @@ interface Searchable {
   signals: SignalSet;
 }
 
-/** Terms hold only letters, digits and emoji, so quoting them needs no escapes. */
-function vectorOf({ name, headline, signals }: Searchable, close: boolean): string {
-  const visible = visibleSignals(signals, close);
-  const texts = [
-    [PLACE.details, `${name} ${headline}`],
-    ...SIGNAL_KINDS.map(kind => [PLACE[kind], visible[kind]?.text ?? ''] as const),
-  ] as const;
-  return texts
-    .flatMap(([place, text], at) => indexTerms(text).map(term => `'${term}':${at + 1}${place}`))
-    .join(' ');
+/**
+ * Weight A marks the terms that every member may see; nothing is ranked by it. Terms hold only
+ * letters, digits and emoji, so quoting them needs no escapes.
+ */
+export function searchVectorOf({ name, headline, signals }: Searchable): string {
+  const open = visibleSignals(signals, false);
+  const lexemes = (place: Place, text: string, weight: 'A' | 'B') =>
+    indexTerms(text).map(term => `'${MARKS[place]}${term}':1${weight}`);
+  return [
+    ...lexemes('details', `${name} ${headline}`, 'A'),
+    ...SIGNAL_KINDS.flatMap(kind =>
+      lexemes(kind, signals[kind]?.text ?? '', open[kind] ? 'A' : 'B'),
+    ),
+  ].join(' ');
 }
 
-export const searchColumns = (member: Searchable) => ({
-  searchForMembers: vectorOf(member, false),
-  searchForConnections: vectorOf(member, true),
-});
+/** The part of a member's vector that a stranger may search. */
+export const openTerms = sql`ts_filter(${members.search}, '{a}')`;
 
-/** The tsquery for a search, to be cast with `::tsquery`. An empty one matches nobody. */
-export function searchQuery(query: string, place?: keyof typeof PLACE): string {
-  return queryTerms(query)
-    .map(term => `'${term}':*${place ? PLACE[place] : ''}`)
-    .join(' & ');
-}
+const marked = (term: string, places: readonly Place[]) => places.map(place => MARKS[place] + term);
 
-/** The tsquery for any of these whole index terms, in any signal. */
-export function anySignalTerm(terms: string[]): string {
-  const places = SIGNAL_KINDS.map(kind => PLACE[kind]).join('');
-  return terms.map(term => `'${term}':${places}`).join(' | ');
-}
+/** For each word of a search, the beginnings of the stored terms that would match it. */
+export const soughtStarts = (query: string, place?: Place): string[][] =>
+  queryTerms(query).map(term => marked(term, place ? [place] : EVERYWHERE));
+
+/** An empty one matches nobody. */
+export const tsqueryOf = (sought: string[][]) =>
+  sought.map(starts => `(${starts.map(start => `'${start}':*`).join(' | ')})`).join(' & ');
+
+const holds = (tsquery: string) => sql`${members.search} @@ ${tsquery}::tsquery`;
+
+/** Looks in the name and headline alone, which have no audience. */
+export const matchesDetails = (query: string) => holds(tsqueryOf(soughtStarts(query, 'details')));
+
+/** Looks in Connections-only signals too, so it is for the viewer's own connections. */
+export const matchesAsConnection = (query: string, kind?: SignalKind) =>
+  holds(tsqueryOf(soughtStarts(query, kind)));
+
+/** The same, for any of these whole terms in any signal. */
+export const holdsSignalTerm = (terms: string[]) =>
+  holds(terms.flatMap(term => marked(term, SIGNAL_KINDS).map(each => `'${each}'`)).join(' | '));

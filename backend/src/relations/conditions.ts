@@ -11,10 +11,10 @@ export const connectedPair = (one: MemberRef, other: MemberRef) => sql<boolean>`
   select from connections link
   where link.member_id = ${qualified(one)} and link.other_id = ${qualified(other)})`;
 
-const notBlockedBy = (blocker: MemberRef, blocked: MemberRef) => sql`not exists (
-  select from blocks block
-  where block.blocker_id = ${qualified(blocker)} and block.blocked_id = ${qualified(blocked)})`;
-
-/** Neither has blocked the other. */
-export const unblockedPair = (one: MemberRef, other: MemberRef) =>
-  sql<boolean>`(${notBlockedBy(one, other)} and ${notBlockedBy(other, one)})`;
+/** Neither has blocked the other. The viewer's blocks are read once for a whole list. */
+export const unblockedPair = (
+  viewer: MemberRef,
+  other: MemberRef,
+) => sql<boolean>`(${other} not in (
+  select blocked_id from blocks where blocker_id = ${viewer}
+  union all select blocker_id from blocks where blocked_id = ${viewer}))`;

@@ -5,6 +5,8 @@ import { pick } from 'es-toolkit';
 
 import { cardColumns, signalsFor, toHeading, visibleTo } from '../members/cards';
 import { type Db, statement } from '../platform/database/database';
+import { packed } from '../platform/database/packed';
+import { LIMIT, parameter } from '../platform/database/parameter';
 import { members } from '../platform/tables/members';
 import { connections } from '../platform/tables/relations';
 import { feedEntries } from '../platform/tables/updates';
@@ -17,7 +19,7 @@ import { notMutedBy } from './mutes';
  * the entries or the size of the community.
  */
 function entriesQuery(db: Db, direction: typeof asc) {
-  const viewer = sql.placeholder('viewerId');
+  const viewer = parameter('viewerId', 'uuid');
   const authors = db
     .select({ id: connections.otherId })
     .from(connections)
@@ -33,23 +35,24 @@ function entriesQuery(db: Db, direction: typeof asc) {
     .where(
       and(
         sql`${feedEntries.authorId} = any(array${authors})`,
-        gt(unindexed, sql.placeholder('above')),
-        lt(unindexed, sql.placeholder('below')),
+        gt(unindexed, parameter('above', 'bigint')),
+        lt(unindexed, parameter('below', 'bigint')),
       ),
     )
     .orderBy(direction(position))
     .as('candidates');
 
-  const { connected, ...card } = cardColumns(viewer);
   const { seq, kinds, at } = feedEntries;
+  // Every author was found among the viewer's connections.
+  const row = packed({ seq, kinds, at, ...cardColumns(viewer), connected: sql<boolean>`true` });
   const entry = db
-    .select({ seq, kinds, at, ...card, connected: connected.as('connected') })
+    .select({ row: row.as('row') })
     .from(feedEntries)
     .innerJoin(members, eq(members.id, feedEntries.authorId))
     .where(
       and(
         eq(seq, candidates.position),
-        sql`${kinds} && ${sql.placeholder('kinds')}`,
+        sql`${kinds} && ${parameter('kinds', 'text[]')}`,
         visibleTo(viewer),
       ),
     )
@@ -57,11 +60,11 @@ function entriesQuery(db: Db, direction: typeof asc) {
     .as('entry');
 
   return db
-    .select()
+    .select({ row: entry.row })
     .from(candidates)
     .crossJoinLateral(entry)
     .orderBy(direction(candidates.position))
-    .limit(sql.placeholder('limit'));
+    .limit(LIMIT);
 }
 
 const FIND = {
@@ -92,7 +95,7 @@ export async function findEntries(
     kinds: kind ? [kind] : SIGNAL_KINDS,
     limit,
   });
-  return rows.map(({ entry: row }) => ({
+  return rows.map(({ row }) => ({
     id: String(row.seq),
     position: row.seq,
     at: row.at.toISOString(),

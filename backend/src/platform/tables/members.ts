@@ -19,20 +19,26 @@ export const members = pgTable(
       .notNull()
       .generatedAlwaysAs(sql`profile_complete and suspended_at is null`),
     availableUntil: moment(),
-    searchForMembers: searchVector().notNull().default(''),
-    searchForConnections: searchVector().notNull().default(''),
+    /** The latest unbroken run of Premium. Kept on the row, since the Directory is ordered by it. */
+    premiumSince: moment(),
+    premiumUntil: moment(),
+    search: searchVector().notNull().default(''),
     createdAt: moment().notNull(),
   },
   table => [
     index('members_by_name')
       .on(table.name, table.id)
       .where(sql`listed`),
-    index('members_available')
-      .on(table.availableUntil)
-      .where(sql`available_until is not null`),
+    // With the times in the index, those whose time has passed are skipped without reading them.
+    index('members_premium_by_name')
+      .on(table.name, table.id, table.premiumUntil, table.availableUntil)
+      .where(sql`listed and premium_until is not null`),
+    index('members_available_by_name')
+      .on(table.name, table.id, table.availableUntil, table.premiumUntil)
+      .where(sql`listed and available_until is not null`),
     // Curators also list those who are not listed.
     index('members_all_by_name').on(table.name, table.id),
-    index('members_search').using('gin', table.searchForConnections),
+    index('members_search').using('gin', table.search),
   ],
 );
 

@@ -10,18 +10,12 @@ export const entitlementSource = pgEnum('entitlement_source', [
   'granted',
 ]);
 
-export const entitlements = pgTable(
-  'entitlements',
-  {
-    memberId: owningMember().primaryKey(),
-    source: entitlementSource().notNull(),
-    /** When the latest unbroken run of Premium began. */
-    startedAt: moment().notNull(),
-    endsAt: moment().notNull(),
-    trialUsed: boolean().notNull().default(false),
-  },
-  table => [index().on(table.endsAt)],
-);
+/** Where a member's Premium came from. Its dates are on the member's row. */
+export const entitlements = pgTable('entitlements', {
+  memberId: owningMember().primaryKey(),
+  source: entitlementSource().notNull(),
+  trialUsed: boolean().notNull().default(false),
+});
 
 export const profileViews = pgTable(
   'profile_views',
