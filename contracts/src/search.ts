@@ -25,6 +25,7 @@ export function foldText(text: string): string {
 /** Words, or overlapping pairs of characters in scripts that are written without spaces. */
 function terms(text: string): string[] {
   return [...foldText(text).matchAll(WORD)].flatMap(([word, unspaced]) => {
+    if (!unspaced && word.length <= TERM_LENGTH) return word;
     const letters = Array.from(word);
     return unspaced
       ? letters.map((_, at) => letters.slice(at, at + 2).join(''))

@@ -66,11 +66,14 @@ export function usePages<E extends Endpoint>(
   });
   const items = useMemo(() => list.data?.pages.flatMap(page => page.items), [list.data]);
   const { error, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } = list;
-  return { items, error, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch };
+  const paging = { isFetchingNextPage, hasNextPage, fetchNextPage };
+  return { items, previous: list.isPlaceholderData, error, isFetching, refetch, ...paging };
 }
 
 export interface Pages<Item> {
   items: Item[] | undefined;
+  /** The items are the last result's, shown while another loads. */
+  previous: boolean;
   error: unknown;
   isFetching: boolean;
   hasNextPage: boolean;

@@ -10,6 +10,9 @@ import { ScreenFrame, ScreenTitle, type TitleProps } from './Screen';
 import { useStyles } from './Screen.styles';
 import { Bones, Failed, Spinner } from './States';
 
+/** Rows kept out of sight for reuse. Each is drawn again whenever the list changes. */
+const SPARE_ROWS = 3;
+
 type ListParts<Item> = Pick<
   FlashListProps<Item>,
   'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'
@@ -31,11 +34,16 @@ export function ListScreen<Item>({
   list,
   header,
   empty,
+  renderItem,
   ...rows
 }: Props<Item>) {
   const styles = useStyles();
   const [pulling, setPulling] = useState(false);
   const { items, error, hasNextPage, isFetching, refetch, fetchNextPage } = list;
+
+  // Rows that are about to be replaced stay as they were drawn, so a search draws its rows once.
+  const [drawRow, setDrawRow] = useState(() => renderItem);
+  if (!list.previous && drawRow !== renderItem) setDrawRow(() => renderItem);
 
   function pull() {
     setPulling(true);
@@ -58,6 +66,7 @@ export function ListScreen<Item>({
         <FlashList
           {...rows}
           data={items}
+          renderItem={drawRow}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
@@ -65,6 +74,7 @@ export function ListScreen<Item>({
           onRefresh={refetch && pull}
           onEndReachedThreshold={1.5}
           onEndReached={() => hasNextPage && void fetchNextPage?.()}
+          maxItemsInRecyclePool={SPARE_ROWS}
           CellRendererComponent={ListCell}
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={

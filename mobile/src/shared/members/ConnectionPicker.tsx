@@ -1,6 +1,5 @@
 import type { MemberCard } from '@intro-network/contracts/members';
-import { queryTerms } from '@intro-network/contracts/search';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 
 import { openTab } from '@core/routes';
 
@@ -42,24 +41,26 @@ interface Props extends TitleProps {
 /** A whole screen for choosing one of my connections: alphabetical, with signals, and searchable. */
 export function ConnectionPicker({ header, onPick, exceptId, signal, barred, ...title }: Props) {
   const [narrowing, setNarrowing] = useState(false);
-  const { q, field } = useSearch();
+  const { q, terms, field } = useSearch();
   const shared = narrowing ? signal : undefined;
   const { list, sharedTermsOf, partial } = useConnectionSearch(q, shared);
-  const terms = queryTerms(q);
 
-  function row({ item }: { item: MemberCard }) {
-    const why = barred?.(item);
-    const sharedTerms = sharedTermsOf(item);
-    return (
-      <MemberRow member={item} terms={terms} disabled={Boolean(why)} onPress={() => onPick(item)}>
-        {why ? (
-          <Mark icon="link-outline" tone="quiet" label={why} />
-        ) : (
-          <SignalList signals={item.signals} compact ageless terms={[...terms, ...sharedTerms]} />
-        )}
-      </MemberRow>
-    );
-  }
+  const row = useCallback(
+    ({ item }: { item: MemberCard }) => {
+      const why = barred?.(item);
+      const sharedTerms = sharedTermsOf(item);
+      return (
+        <MemberRow member={item} terms={terms} disabled={Boolean(why)} onPress={() => onPick(item)}>
+          {why ? (
+            <Mark icon="link-outline" tone="quiet" label={why} />
+          ) : (
+            <SignalList signals={item.signals} compact ageless terms={[...terms, ...sharedTerms]} />
+          )}
+        </MemberRow>
+      );
+    },
+    [barred, onPick, terms, sharedTermsOf],
+  );
 
   function empty() {
     if (shared) {

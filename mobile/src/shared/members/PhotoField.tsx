@@ -1,8 +1,8 @@
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { choosePortrait } from '@core/device/portrait';
-import { useMe } from '@core/session/me';
 
 import { Button } from '../kit/Button';
 import { Row, Stack } from '../kit/Layout';
@@ -11,9 +11,9 @@ import { Words } from '../kit/Words';
 import { Face } from './Face';
 import { PHOTO_WORDS as WORDS, removePhoto, savePhoto, useOwnPhotoUrl } from './ownPhoto';
 
-/** Chooses or removes my photo, and saves it at once. `name` gives the initials while it is typed. */
-export function PhotoField({ name }: { name?: string }) {
-  const me = useMe();
+/** Chooses or removes my photo, and saves it at once. Its initials follow the name in the form above. */
+export function PhotoField() {
+  const name = useWatch<{ name: string }, 'name'>({ name: 'name' });
   const photoUrl = useOwnPhotoUrl();
   const [failure, setFailure] = useState<'denied' | 'unreadable'>();
 
@@ -28,7 +28,7 @@ export function PhotoField({ name }: { name?: string }) {
   return (
     <Stack role="group" aria-label={WORDS.label}>
       <Row overflow="stack" gap="lg">
-        <Face member={{ name: name ?? me.name, photoUrl }} size="large" />
+        <Face member={{ name, photoUrl }} size="large" />
         <Stack gap="xs" grow>
           <Button
             kind="secondary"

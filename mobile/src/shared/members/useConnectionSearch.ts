@@ -4,6 +4,7 @@ import { searchMatcher } from '@intro-network/contracts/search';
 import { sharedWordForms } from '@intro-network/contracts/sharedWords';
 import type { SignalKind } from '@intro-network/contracts/signals';
 import { intersection } from 'es-toolkit';
+import { useMemo } from 'react';
 
 import { problemOf } from '@core/api/http';
 import { usePages } from '@core/api/reads';
@@ -28,9 +29,10 @@ export function useConnectionSearch(q: string, shared: SharedSignal | undefined)
     { keepPrevious: true, fleeting: Boolean(q || shared) },
   );
   const saved = useSavedConnections();
-  const forms = shared ? sharedWordForms(shared.text) : [];
-  const sharedTermsOf = (member: MemberCard) =>
-    shared ? intersection(signalTerms(member), forms) : [];
+  const sharedTermsOf = useMemo(() => {
+    const forms = shared && sharedWordForms(shared.text);
+    return (member: MemberCard) => (forms ? intersection(signalTerms(member), forms) : []);
+  }, [shared]);
 
   const offline = problemOf(list.error).code === 'unavailable';
   if (!offline || !saved || saved.items.length < (list.items?.length ?? 0)) {

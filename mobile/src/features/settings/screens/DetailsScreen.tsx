@@ -34,15 +34,15 @@ export function DetailsScreen() {
   });
 
   return (
-    <Screen title={WORDS.editProfile}>
-      <PhotoField name={form.watch('name')} />
-      <Stack>
-        <FormProvider {...form}>
+    <FormProvider {...form}>
+      <Screen title={WORDS.editProfile}>
+        <PhotoField />
+        <Stack>
           <DetailsFields />
-        </FormProvider>
-        <FormProblem form={form} />
-        <Button label={WORDS.save} onPress={save} />
-      </Stack>
-    </Screen>
+          <FormProblem form={form} />
+          <Button label={WORDS.save} onPress={save} />
+        </Stack>
+      </Screen>
+    </FormProvider>
   );
 }

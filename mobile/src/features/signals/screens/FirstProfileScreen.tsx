@@ -41,7 +41,7 @@ export function FirstProfileScreen() {
   return (
     <FormProvider {...form}>
       <Screen title={WORDS.welcome} lead={WORDS.welcomeLead} actions={reading}>
-        <PhotoField name={form.watch('name')} />
+        <PhotoField />
         <Stack gap="sm">
           <DetailsFields onNext={() => form.setFocus('workingOn')} />
         </Stack>
