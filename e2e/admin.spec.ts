@@ -107,6 +107,10 @@ test('a curator reviews, edits, creates and cancels events', async ({ open, comm
   await expectAccessible(page);
   page.once('dialog', question => question.dismiss());
   await link(page, 'Reports').click();
+  await Promise.all([
+    page.waitForEvent('dialog').then(question => question.dismiss()),
+    page.evaluate(() => history.back()),
+  ]);
   await button(page, 'Save changes').click();
   await button(card(page, 'Demo night'), 'Approve').click();
   await expect(page.getByText('Nothing to review.')).toBeVisible();

@@ -1,21 +1,30 @@
 import { useEffect } from 'react';
 import type { AroundNavHandler } from 'wouter';
 
-let unsaved = false;
+/** The address of the form that has unsaved changes. */
+let unsavedAt: string | undefined;
+
+const mayLeave = () => !unsavedAt || confirm('Leave without saving your changes?');
 
 export const askBeforeLeaving: AroundNavHandler = (navigate, to, options) => {
-  if (!unsaved || confirm('Leave without saving your changes?')) navigate(to, options);
+  if (mayLeave()) navigate(to, options);
 };
 
-/** While `dirty`, following a link or closing the tab asks first. */
+// The browser's Back cannot be stopped, only undone. This listens before the router does, so the
+// router never sees the other address and the form stays mounted.
+addEventListener('popstate', () => {
+  if (!mayLeave()) history.pushState(null, '', unsavedAt);
+});
+
+/** While `dirty`, following a link, going back or closing the tab asks first. */
 export function useUnsavedWarning(dirty: boolean) {
   useEffect(() => {
     if (!dirty) return;
     const warn = (event: Event) => event.preventDefault();
-    unsaved = true;
+    unsavedAt = location.href;
     addEventListener('beforeunload', warn);
     return () => {
-      unsaved = false;
+      unsavedAt = undefined;
       removeEventListener('beforeunload', warn);
     };
   }, [dirty]);
