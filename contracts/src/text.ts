@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod';
 
 import { UNITS_PER_CHARACTER } from './limits';
@@ -14,6 +14,16 @@ export function cleanText(typed: string): string {
 /** Counts what a person sees as characters: a flag or an accented letter is one. */
 export function countCharacters(typed: string): number {
   return countGraphemes(cleanText(typed));
+}
+
+/** The first `kept` characters of a text, and an ellipsis if there were more. */
+export function shorten(text: string, kept: number): string {
+  const characters: string[] = [];
+  for (const character of splitGraphemes(text)) {
+    if (characters.length === kept) return `${characters.join('').trimEnd()}…`;
+    characters.push(character);
+  }
+  return text;
 }
 
 /** A string that the database can hold. `label` names the field in messages. */

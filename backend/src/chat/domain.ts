@@ -1,5 +1,5 @@
 import type { ChatMessage } from '@intro-network/contracts/chat';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { shorten } from '@intro-network/contracts/text';
 
 import { Refusal } from '../platform/refusal';
 
@@ -15,11 +15,5 @@ export const toMessage = (row: Omit<ChatMessage, 'sentAt'> & { sentAt: Date }): 
 });
 
 /** The start of a message, on one line, for the list of conversations. */
-export function lastLineOf(text: string): string {
-  const characters: string[] = [];
-  for (const character of splitGraphemes(text.replace(/\s+/g, ' '))) {
-    if (characters.length === LAST_LINE_CHARACTERS) return `${characters.join('').trimEnd()}…`;
-    characters.push(character);
-  }
-  return characters.join('');
-}
+export const lastLineOf = (text: string) =>
+  shorten(text.replace(/\s+/g, ' '), LAST_LINE_CHARACTERS);
