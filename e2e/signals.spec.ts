@@ -103,6 +103,12 @@ test('after 30 days the author alone is asked, and others see the confirmation',
   await button(page, 'Save signals').click();
   await expect(ownCard(page)).toContainText('A larger product');
   await expect(asked).toHaveCount(0);
+
+  // With nothing left to ask, the card can be folded, and stays so.
+  await button(page, 'Fold your signals', { exact: true }).click();
+  await page.reload();
+  await expect(button(page, 'Unfold your signals')).toBeVisible();
+  await expect(ownCard(page)).not.toContainText('A larger product');
 });
 
 test('“Need met” takes the next need, and drafts thanks that wait to be sent', async ({

@@ -39,7 +39,7 @@ export const HomeTop = memo(function HomeTop() {
     <Stack gap="xl" inset style={styles.top}>
       <Stack gap="sm">
         <ScreenTitle title={WORDS.title} actions={actions} />
-        <OwnSignalsCard>
+        <OwnSignalsCard foldable>
           <NetworkingSwitch />
         </OwnSignalsCard>
       </Stack>
