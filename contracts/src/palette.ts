@@ -30,34 +30,32 @@ const light = {
 
 export type Palette = Record<keyof typeof light, string>;
 
-const darkRaised = '#1E293B';
-
 const dark: Palette = {
   ...light,
   ground: '#020617',
   sunken: '#0F172A',
-  raised: darkRaised,
+  raised: '#1E293B',
   text: '#F8FAFC',
   quiet: '#CBD5E1',
   action: '#FFAB7A',
   onAction: '#020617',
   accent: '#FF7A3D',
-  tint: darkRaised,
+  tint: '#3D2014',
   border: '#94A3B8',
   divider: '#334155',
   scrim: '#000000B3',
   workingOn: '#7DD3FC',
-  workingOnGround: darkRaised,
+  workingOnGround: '#0A2236',
   needNow: '#FFAB7A',
-  needNowGround: darkRaised,
+  needNowGround: '#2D1812',
   openTo: '#6EE7B7',
-  openToGround: darkRaised,
+  openToGround: '#072622',
   success: '#6EE7B7',
-  successGround: darkRaised,
+  successGround: '#072622',
   premium: '#C4B5FD',
-  premiumGround: darkRaised,
+  premiumGround: '#1F1940',
   error: '#FCA5A5',
-  errorGround: darkRaised,
+  errorGround: '#35121C',
 };
 
 const lightContrast: Palette = {
