@@ -1,11 +1,14 @@
 import { SIGNAL_LABELS, type SignalKind } from '@intro-network/contracts/signals';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '@theme/tokens';
 
 import { Button } from '../kit/Button';
 import { Row } from '../kit/Layout';
 
-export const OFFERS = { know: 'I know someone', help: 'I can help' };
+export const OFFERS = { know: 'I know someone', help: 'I can help', ask: 'Ask about it' };
 
 interface Subject {
   member: { id: string; name: string };
@@ -24,18 +27,28 @@ export function useSignalOffers({ member, kind }: Subject) {
     offer(OFFERS.know, () =>
       navigation.navigate('MakeIntro', { personId: member.id, signal: kind }),
     ),
-    offer(OFFERS.help, () => navigation.navigate('Thread', { id: member.id, quote: kind })),
+    offer(kind === 'openTo' ? OFFERS.ask : OFFERS.help, () =>
+      navigation.navigate('Thread', { id: member.id, quote: kind }),
+    ),
   ];
 }
 
+interface Props extends PropsWithChildren<Subject> {
+  /** Draws them as plain words, where several signals have offers and this is not the need. */
+  quiet?: boolean;
+}
+
 /** The offers as buttons. Children join the row. */
-export function SignalOffers({ children, ...subject }: PropsWithChildren<Subject>) {
+export function SignalOffers({ children, quiet, ...subject }: Props) {
   return (
-    <Row>
+    <Row style={quiet && styles.quiet}>
       {useSignalOffers(subject).map(offer => (
-        <Button key={offer.label} kind="secondary" compact {...offer} />
+        <Button key={offer.label} kind={quiet ? 'plain' : 'secondary'} compact {...offer} />
       ))}
       {children}
     </Row>
   );
 }
+
+// The words, not their targets, line up with the signal.
+const styles = StyleSheet.create({ quiet: { marginLeft: -SPACE.sm, marginBottom: -SPACE.sm } });

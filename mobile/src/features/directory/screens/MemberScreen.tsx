@@ -53,7 +53,11 @@ function Profile({ member }: { member: MemberProfile }) {
       ) : (
         <SignalList
           signals={member.signals}
-          below={kind => member.connected && <SignalOffers member={member} kind={kind} />}
+          below={kind =>
+            member.connected && (
+              <SignalOffers member={member} kind={kind} quiet={kind !== 'needNow'} />
+            )
+          }
         />
       )}
       <Mutuals mutuals={member.mutuals} />
