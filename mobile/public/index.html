@@ -41,6 +41,12 @@
         outline: 3px solid var(--focus);
         outline-offset: 1px;
       }
+      /* It takes the border's place, clear of the label above and the error below. */
+      div:has(> :is(textarea, input[dir]):focus-visible),
+      input:is([type='date'], [type='time']):focus-visible {
+        outline-width: 2px;
+        outline-offset: -2px;
+      }
     </style>
   </head>
   <body>

@@ -1,7 +1,7 @@
 import { themedStyles } from '@theme/look';
 import { MIN_SIZE, RADIUS, SPACE } from '@theme/tokens';
 
-export const useStyles = themedStyles(({ colours, stacked }) => ({
+export const useStyles = themedStyles(({ colours, scale, stacked }) => ({
   button: {
     alignItems: 'center',
     borderRadius: RADIUS.button,
@@ -10,7 +10,8 @@ export const useStyles = themedStyles(({ colours, stacked }) => ({
     paddingHorizontal: stacked ? SPACE.sm : SPACE.md,
     paddingVertical: SPACE.sm,
   },
-  full: { minHeight: MIN_SIZE.button, paddingHorizontal: stacked ? SPACE.xs : SPACE.lg },
+  // Past 200%, a long word needs all the width to stay whole.
+  full: { minHeight: MIN_SIZE.button, paddingHorizontal: scale > 2 ? SPACE.xs : SPACE.lg },
   grow: { flexGrow: 1 },
   primary: { backgroundColor: colours.action },
   secondary: { borderColor: colours.action, borderWidth: 1.5 },

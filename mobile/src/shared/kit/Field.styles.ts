@@ -25,5 +25,5 @@ export const useStyles = themedStyles(({ colours, type }) => ({
     textAlignVertical: 'top',
   },
   rightToLeft: { textAlign: 'right' },
-  counter: { alignSelf: 'flex-end' },
+  counter: { flexShrink: 0, marginLeft: 'auto' },
 }));

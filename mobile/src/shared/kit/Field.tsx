@@ -57,13 +57,17 @@ export function FieldFrame(
         </Words>
       )}
       {children}
-      {counter}
-      {error && (
-        <Row id={`${id}-error`} role="alert" gap="xs" overflow="stack">
-          <Icon name="alert-circle" tone="error" />
-          <Words variant="label" tone="error">
-            {error}
-          </Words>
+      {(error || counter) && (
+        <Row overflow="stack" top>
+          {error && (
+            <Row id={`${id}-error`} role="alert" gap="xs" overflow="stack" grow>
+              <Icon name="alert-circle" tone="error" />
+              <Words variant="label" tone="error">
+                {error}
+              </Words>
+            </Row>
+          )}
+          {counter}
         </Row>
       )}
     </Stack>

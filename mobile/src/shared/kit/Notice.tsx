@@ -2,6 +2,7 @@ import type { TintedTone } from '@intro-network/contracts/palette';
 import { type PropsWithChildren, useEffect } from 'react';
 
 import { speak } from '@core/device/speak';
+import { useLook } from '@theme/look';
 
 import { Icon, type IconName } from './Icon';
 import { Card, Row } from './Layout';
@@ -49,8 +50,10 @@ export function Mark({
   icon: IconName;
   tone: TintedTone | 'quiet';
 }) {
+  // Large words stay beside the icon if they fit there, and otherwise have the full width below it.
+  const overflow = useLook().stacked ? 'wrap' : 'stack';
   return (
-    <Row gap="xs" overflow="stack">
+    <Row gap="xs" overflow={overflow}>
       <Icon name={icon} tone={tone} size={16} />
       <Words variant="label" tone={tone} strong>
         {label}

@@ -42,12 +42,18 @@ function RowBody(props: PropsWithChildren<RowWords & { detailId?: string }>) {
   );
 }
 
+interface LinkRowProps extends RowWords {
+  onPress: () => void;
+  /** It acts or opens a sheet, and so has no arrow to another screen. */
+  inPlace?: boolean;
+}
+
 /** A row that leads somewhere. Put one or more in a `RowGroup`. */
-export function LinkRow({ onPress, ...words }: RowWords & { onPress: () => void }) {
+export function LinkRow({ onPress, inPlace, ...words }: LinkRowProps) {
   const { stacked } = useLook();
   return (
     <Tappable onPress={onPress} style={useStyles().row}>
-      <RowBody {...words}>{!stacked && <Icon name="chevron-forward" />}</RowBody>
+      <RowBody {...words}>{!stacked && !inPlace && <Icon name="chevron-forward" />}</RowBody>
     </Tappable>
   );
 }

@@ -12,7 +12,9 @@ export const useStyles = themedStyles(({ colours }) => ({
     minHeight: MIN_SIZE.header,
     paddingHorizontal: SPACE.xs,
   },
-  title: { minHeight: MIN_SIZE.header },
+  title: { minHeight: MIN_SIZE.header, rowGap: 0 },
+  titleWords: { paddingVertical: SPACE.sm },
+  untitled: { paddingTop: SPACE.lg },
   content: {
     gap: SPACE.xl,
     paddingBottom: SPACE.xxl,

@@ -83,10 +83,13 @@ export interface TitleProps {
 
 /** It scrolls with the content, so that large text leaves room to read. */
 export function ScreenTitle({ title, lead, actions }: TitleProps) {
+  const styles = useStyles();
   return (
     <Stack gap="xs">
-      <Row spread style={useStyles().title}>
-        <Words variant="title">{title}</Words>
+      <Row spread style={styles.title}>
+        <Words variant="title" style={styles.titleWords}>
+          {title}
+        </Words>
         {actions && <Row gap="none">{actions}</Row>}
       </Row>
       {lead && <Words tone="quiet">{lead}</Words>}
@@ -109,7 +112,7 @@ export function Screen({
         tabIndex={0}
         clearance={2.5 * MIN_SIZE.button * Math.min(scale, 1.5)}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
+        contentContainerStyle={[styles.content, title === undefined && styles.untitled]}>
         {title !== undefined && <ScreenTitle title={title} {...heading} />}
         {children}
       </FormScroll>

@@ -30,7 +30,7 @@ interface Props {
 /** Face, name, headline and availability. */
 export function MemberHeader({ member, aside, terms }: Props) {
   return (
-    <Row overflow="stack" gap="md" top>
+    <Row overflow="stack" gap="md" top={Boolean(member.headline)}>
       <Face member={member} />
       <Stack gap="none" grow>
         <Row spread style={styles.nameLine}>

@@ -26,7 +26,7 @@ export function AccountRows() {
         label={WORDS.rules}
         onPress={() => navigation.navigate('Rules')}
       />
-      <LinkRow icon="log-out-outline" label={WORDS.signOut} onPress={useSignOut()} />
+      <LinkRow inPlace icon="log-out-outline" label={WORDS.signOut} onPress={useSignOut()} />
       <LinkRow
         icon="trash-outline"
         tone="error"

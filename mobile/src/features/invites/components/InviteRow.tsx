@@ -8,6 +8,7 @@ export function InviteRow() {
   const navigation = useNavigation();
   return (
     <LinkRow
+      inPlace
       icon="person-add-outline"
       label={WORDS.row}
       onPress={() => navigation.navigate('Invite')}

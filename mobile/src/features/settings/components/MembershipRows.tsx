@@ -27,6 +27,7 @@ export function MembershipRows() {
         onPress={() => navigation.navigate('Viewers')}
       />
       <LinkRow
+        inPlace
         icon="refresh-outline"
         label={WORDS.restore}
         onPress={() => void restorePurchases().catch(showFailure)}
