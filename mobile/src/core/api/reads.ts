@@ -1,10 +1,16 @@
 import type { Page } from '@intro-network/contracts/common';
 import type { Endpoint, InputOf, ReplyOf } from '@intro-network/contracts/endpoint';
-import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useOnScreen } from '../useOnScreen';
-import { queryKeyOf } from './cache';
+import { queryClient, queryKeyOf } from './cache';
 import { callApi } from './http';
 
 const MINUTE = 60_000;
@@ -65,10 +71,16 @@ export function usePages<E extends Endpoint>(
     },
   });
   const items = useMemo(() => list.data?.pages.flatMap(page => page.items), [list.data]);
-  const { error, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } = list;
-  const paging = { isFetchingNextPage, hasNextPage, fetchNextPage };
+  const { error, isFetching, hasNextPage, fetchNextPage, refetch } = list;
+  const paging = { hasNextPage, fetchNextPage };
   return { items, previous: list.isPlaceholderData, error, isFetching, refetch, ...paging };
 }
+
+/** The items of every cached list that `usePages` has read from this endpoint. */
+export const cachedItems = <E extends Endpoint>(endpoint: E) =>
+  queryClient
+    .getQueriesData<InfiniteData<Page<ItemOf<E>>>>({ queryKey: queryKeyOf(endpoint) })
+    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? []);
 
 export interface Pages<Item> {
   items: Item[] | undefined;

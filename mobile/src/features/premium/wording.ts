@@ -2,14 +2,11 @@ import { DRAFTS_PER_DAY } from '@intro-network/contracts/limits';
 import type { DrafterKind, Entitlement, Plan } from '@intro-network/contracts/premium';
 import { format } from 'date-fns/format';
 
+import { WRITTEN_BY } from '@shared/premium/wording';
+
 const money = (cents: number, currency: string) =>
   new Intl.NumberFormat('en', { style: 'currency', currency }).format(cents / 100);
 const dayOf = (at: string) => format(at, 'd MMMM yyyy');
-
-const DRAFTERS: Record<DrafterKind, string> = {
-  builtIn: 'Written by built-in rules, not a language model.',
-  model: 'Written by this community’s own language model.',
-};
 
 export const WORDS = {
   title: 'Premium',
@@ -17,7 +14,7 @@ export const WORDS = {
   benefits: {
     drafts: 'Draft messages, refine signals',
     draftsDetail: (drafter?: DrafterKind) =>
-      `Up to ${DRAFTS_PER_DAY} a day. ${drafter ? DRAFTERS[drafter] : ''}`.trim(),
+      `Up to ${DRAFTS_PER_DAY} a day. ${drafter ? WRITTEN_BY[drafter] : ''}`.trim(),
     viewers: 'See who viewed your profile',
     directory: 'Be listed first in the Directory',
     events: 'Submit events for the community',

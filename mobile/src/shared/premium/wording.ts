@@ -1,8 +1,8 @@
 import type { Draft } from '@intro-network/contracts/premium';
 
-const WRITTEN_BY = {
+export const WRITTEN_BY = {
   builtIn: 'Written by built-in rules, not a language model.',
-  model: 'Written by this community’s language model.',
+  model: 'Written by this community’s own language model.',
 };
 
 export const WORDS = {

@@ -8,7 +8,7 @@ import { SPACE } from '@theme/tokens';
 import { Button } from '../kit/Button';
 import { Row } from '../kit/Layout';
 
-export const OFFERS = { know: 'I know someone', help: 'I can help', ask: 'Ask about it' };
+const OFFERS = { know: 'I know someone', help: 'I can help', ask: 'Ask about it' };
 
 interface Subject {
   member: { id: string; name: string };

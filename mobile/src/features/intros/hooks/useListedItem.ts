@@ -1,19 +1,12 @@
-import type { Page } from '@intro-network/contracts/common';
 import { introsApi, type SectionItem } from '@intro-network/contracts/intros';
 import { requestsApi } from '@intro-network/contracts/requests';
-import type { InfiniteData } from '@tanstack/react-query';
 
-import { queryClient, queryKeyOf } from '@core/api/cache';
 import { problemOf } from '@core/api/http';
-import { useRead } from '@core/api/reads';
+import { cachedItems, useRead } from '@core/api/reads';
 
 const READS = { request: requestsApi.read, intro: introsApi.read };
 
-const fromLists = (id: string) =>
-  queryClient
-    .getQueriesData<InfiniteData<Page<SectionItem>>>({ queryKey: queryKeyOf(introsApi.list) })
-    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
-    .find(item => item.id === id);
+const fromLists = (id: string) => cachedItems(introsApi.list).find(item => item.id === id);
 
 /** One request or intro. Until the server answers, and while offline, it is a cached list's copy. */
 export function useListedItem(kind: SectionItem['kind'], id: string) {

@@ -1,13 +1,10 @@
-import type { Entitlement, PlanId } from '@intro-network/contracts/premium';
-import { useNavigation } from '@react-navigation/native';
+import type { PlanId } from '@intro-network/contracts/premium';
 import { useQuery } from '@tanstack/react-query';
 
 import { billing } from '@core/billing';
-import { leaveScreen } from '@core/routes';
-import { showDone, showRefusal } from '@shared/kit/toasts';
-import { rememberEntitlement } from '@shared/premium/standing';
+import { useLeave } from '@core/useLeave';
 
-import { WORDS } from '../wording';
+import { buyPlan, restorePurchases } from '../services/purchases';
 
 const meta = { refreshOn: ['me'] } as const;
 
@@ -15,19 +12,16 @@ const meta = { refreshOn: ['me'] } as const;
 export function useStore() {
   const offer = useQuery({ queryKey: ['billing', 'plans'], queryFn: billing.getPlans, meta });
   const held = useQuery({ queryKey: ['billing', 'held'], queryFn: billing.entitlement, meta });
-  const navigation = useNavigation();
+  const leave = useLeave();
 
-  function settle(entitlement: Entitlement) {
-    rememberEntitlement(entitlement);
-    if (!entitlement.active) return showRefusal(WORDS.nothingToRestore);
-    showDone(WORDS.bought);
-    if (navigation.isFocused()) leaveScreen();
+  function leaveIf(premium: boolean) {
+    if (premium) leave();
   }
 
   return {
     offer,
     held: held.data,
-    buy: (planId: PlanId, trial?: boolean) => billing.purchase(planId, { trial }).then(settle),
-    restore: () => billing.restore().then(settle),
+    buy: (planId: PlanId, trial?: boolean) => buyPlan(planId, trial).then(leaveIf),
+    restore: () => restorePurchases().then(leaveIf),
   };
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useMe } from '@core/session/me';
+import { restorePurchases } from '@features/premium/services/purchases';
 import { RowGroup } from '@shared/kit/Layout';
 import { LinkRow } from '@shared/kit/Rows';
 import { showFailure } from '@shared/kit/toasts';
 
-import { restorePurchases } from '../services/restorePurchases';
 import { WORDS } from '../wording';
 
 export function MembershipRows() {
