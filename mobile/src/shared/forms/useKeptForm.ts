@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { type DefaultValues, type FieldValues, type Path, useForm } from 'react-hook-form';
 import type * as z from 'zod';
 
 import { problemOf } from '@core/api/http';
 import { keepDraft, readDraft } from '@core/storage/drafts';
+
+import { showFailure } from '../kit/toasts';
 
 interface Options<Values, Parsed> {
   /** The contract's own schema, so that the form and the server agree. */
@@ -32,7 +34,15 @@ export function useKeptForm<Values extends FieldValues, Parsed>(options: Options
     });
   }, [subscribe, draftKey]);
 
+  const open = useRef(true);
+  useEffect(() => {
+    open.current = true;
+    return () => void (open.current = false);
+  }, []);
+
   function showProblem(fault: unknown) {
+    // A slow refusal can come after the member has left the form.
+    if (!open.current) return showFailure(fault);
     const { message, fields = {} } = problemOf(fault);
     const shown = Object.entries(fields).filter(
       ([name]) => form.getValues(name as Path<Values>) !== undefined,

@@ -4,6 +4,7 @@ import { deviceZone } from '@intro-network/contracts/timeZones';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 
+import { useLeave } from '@core/useLeave';
 import { FormProblem, FormText } from '@shared/forms/FormParts';
 import { useKeptForm } from '@shared/forms/useKeptForm';
 import { Button } from '@shared/kit/Button';
@@ -22,6 +23,7 @@ const dayOf = (wallClock: string) => wallClock.split('T')[0] ?? '';
 
 export function SubmitEventScreen() {
   const navigation = useNavigation();
+  const leave = useLeave(() => navigation.dispatch(StackActions.popTo('Submissions')));
   const gate = usePremiumGate();
   const form = useKeptForm({
     schema: eventForm,
@@ -42,7 +44,7 @@ export function SubmitEventScreen() {
 
   const send = form.submit(async details => {
     await submitEvent(details);
-    navigation.dispatch(StackActions.popTo('Submissions'));
+    leave();
   });
 
   return (

@@ -2,7 +2,7 @@ import { TEXT_LIMITS } from '@intro-network/contracts/limits';
 import { type NewReport, reportReason } from '@intro-network/contracts/safety';
 import { useState } from 'react';
 
-import { leaveScreen } from '@core/routes';
+import { useLeave } from '@core/useLeave';
 import { FormProblem, FormText } from '@shared/forms/FormParts';
 import { useKeptForm } from '@shared/forms/useKeptForm';
 import { Button } from '@shared/kit/Button';
@@ -23,6 +23,7 @@ interface Props {
 
 export function ReasonForm({ target, subject }: Props) {
   const [alsoBlock, setAlsoBlock] = useState(false);
+  const leave = useLeave(alsoBlock ? returnToTabs : undefined);
   const form = useKeptForm({
     schema: reportReason,
     initial: { reason: '' },
@@ -30,8 +31,7 @@ export function ReasonForm({ target, subject }: Props) {
   });
   const send = form.submit(async ({ reason }) => {
     await sendReport({ ...target, reason }, alsoBlock ? subject : undefined);
-    if (alsoBlock) returnToTabs();
-    else leaveScreen();
+    leave();
   });
 
   return (
