@@ -16,7 +16,7 @@ import { SERVER_ORIGIN } from '@config/server';
 
 import { expireToken } from '../session/session';
 import { refresh } from './cache';
-import { noteReach } from './http';
+import { noteReach, useReach } from './http';
 
 interface Heard {
   changed: [LiveChange];
@@ -79,13 +79,19 @@ export function followServer(token: string) {
     else noteReach(false);
   });
 
+  // A call can fail while the socket stays up, and then no reconnection will read again.
+  socket.io.on('ping', () => {
+    if (!useReach.getState().reachable) void refresh('all');
+  });
+
   const reconnectNow = () => void socket.disconnect().connect();
-  let online = true;
-  const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
-    const wasOnline = online;
-    online = isConnected !== false;
-    if (!online) noteReach(false);
-    else if (!wasOnline) reconnectNow();
+  let network: string | undefined;
+  const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected, type }) => {
+    const before = network;
+    network = isConnected === false ? 'none' : type;
+    if (network === 'none') noteReach(false);
+    // A socket opened on wi-fi is dead on mobile data, and would take most of a minute to notice.
+    else if (before && before !== network) reconnectNow();
   });
   const appWatch = AppState.addEventListener('change', state => {
     focusManager.setFocused(state === 'active');
@@ -97,6 +103,8 @@ export function followServer(token: string) {
     refreshChanged.cancel();
     stopWatchingNetwork();
     appWatch.remove();
+    // A token can end in the background, and then nothing would hear the app come back.
+    focusManager.setFocused(undefined);
     socket.close();
   };
 }
