@@ -34,5 +34,4 @@ const onPlatform = platform => ({
 module.exports = {
   projects: ['ios', 'android'].map(onPlatform),
   testTimeout: 120_000,
-  forceExit: true,
 };

@@ -1,8 +1,7 @@
 import { expect, it, jest } from '@jest/globals';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { launch, world } from './support/launch';
+import { appBecomes, launch, world } from './support/launch';
 
 const USUAL_BRIGHTNESS = 0.3;
 const mockPhone = { brightness: USUAL_BRIGHTNESS, settingsOpened: false, lookedAgain: false };
@@ -21,10 +20,6 @@ jest.mock('expo-linking', () => ({
   openSettings: async () => void (mockPhone.settingsOpened = true),
 }));
 
-const appBecomes = state =>
-  act(() => {
-    for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
-  });
 const brightnessBecomes = level => waitFor(() => expect(mockPhone.brightness).toBe(level));
 
 it('raises the brightness for a pass, and restores it on leaving the app or the pass', async () => {

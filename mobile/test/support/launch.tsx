@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanupAsync, configure, render, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, render, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, Linking } from 'react-native';
 
 import { queryClient } from '@core/api/cache';
@@ -15,6 +15,14 @@ export const { world, visits } = JSON.parse(process.env.TEST_COMMUNITY);
 
 configure({ asyncUtilTimeout: 60_000 });
 
+const appListeners = new Set();
+
+/** Sends the app to the background, or brings it back. */
+export const appBecomes = state =>
+  act(async () => {
+    for (const listener of appListeners) listener(state);
+  });
+
 let complaints;
 beforeEach(() => {
   complaints = [];
@@ -23,9 +31,13 @@ beforeEach(() => {
     if (!/\bact\(/.test(words[0])) complaints.push(words.join(' '));
   });
   const subscription = { remove: () => undefined };
-  for (const source of [AccessibilityInfo, AppState, Linking]) {
+  for (const source of [AccessibilityInfo, Linking]) {
     jest.spyOn(source, 'addEventListener').mockReturnValue(subscription);
   }
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    appListeners.add(listener);
+    return { remove: () => appListeners.delete(listener) };
+  });
 });
 
 afterEach(async () => {
