@@ -1,5 +1,6 @@
 import { openChat } from '../backend/test/support/chat';
-import { RESTARTABLE } from './support/outages';
+import { httpCaller } from '../backend/test/support/client';
+import { RESTARTABLE, tapSockets } from './support/outages';
 import { button, expect, field, tab, test, text } from './support/test';
 
 const WILL_SEND = 'Will send when online';
@@ -150,6 +151,44 @@ test('a refused write keeps its text and the server’s reason, and a slow serve
   await expect(text(page, 'Cleo Marsh')).toBeVisible();
 });
 
+test('a refusal that comes after the member has left its form is still shown', async ({
+  community,
+  open,
+}) => {
+  const [ana, ben] = [await community.join('Ana Silva'), await community.join('Ben Okoro')];
+  const page = await open(ana, { path: `/members/${ben.id}/connect` });
+  await page.getByRole('textbox').fill('Slow words');
+  const held = [];
+  await page.route('**/api/requests', route => held.push(route), { times: 1 });
+  await button(page, /^Send/).click();
+  await expect.poll(() => held.length).toBe(1);
+  await button(page, 'Back').click();
+  await expect(tab(page, 'Home')).toBeVisible();
+
+  await community.block(ben, ana);
+  const { body } = await ana.send('POST', '/requests', { toId: ben.id, message: 'Hello' });
+  await held[0].continue();
+  await expect(text(page, body.message)).toBeVisible();
+});
+
+test('a read that fails while the socket stays up is made again', async ({ community, open }) => {
+  const page = await open(await community.join('Ana Silva'));
+  const line = await tapSockets(page);
+  await expect(tab(page, 'Home')).toBeVisible();
+  await expect.poll(() => keptIn(page, 'cache')).toContain('Ana Silva');
+  await page.route('**/api/**', route => route.abort());
+  await page.goto('/directory');
+  await expect.poll(() => line.connected).toBe(true);
+  await expect(button(page, 'Try again')).toBeVisible();
+
+  await page.unroute('**/api/**');
+  await expect(async () => {
+    line.ping();
+    await expect(button(page, /^Ana Silva/)).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+  await expect(text(page, 'Offline. Showing what is saved.')).toBeHidden();
+});
+
 test('nothing unsent is sent or shown as the next member to sign in', async ({
   community,
   open,
@@ -176,7 +215,8 @@ test('nothing unsent is sent or shown as the next member to sign in', async ({
   await button(page, 'Notes').click();
   await writeNote(page, 'His own');
   await expect.poll(() => notesOf(ben)).toEqual(['His own']);
-  expect(await notesOf(ana)).toEqual([]);
+  const { token } = await httpCaller(community).post('/sessions', ana);
+  expect(await notesOf(httpCaller(community, token))).toEqual([]);
   await expect(text(page, 'For my eyes only')).toBeHidden();
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))

@@ -230,7 +230,9 @@ test('a queued signal is neither sent nor shown once another member signs in', a
 
   // The queue keeps order, so anything of Ana's would have gone first.
   await expect.poll(() => signalsOf(ben)).toMatchObject({ openTo: { text: 'Sent by Ben' } });
-  for (const person of [ana, ben]) expect((await needOf(person)()).text).toBe('Early feedback');
+  for (const { id } of [ana, ben]) {
+    expect((await ben.get(`/members/${id}`)).signals.needNow.text).toBe('Early feedback');
+  }
   expect(await onDevice(page)).not.toContain('Unsent by Ana');
 });
 

@@ -43,6 +43,7 @@ const TABLE = {
   'GET /rules': [mutual, ANYONE],
   'POST /accounts': [mutual, ANYONE],
   'POST /sessions': [mutual, ANYONE],
+  'DELETE /sessions/{id}': [mutual, ANYONE],
   'POST /password-resets': [mutual, ANYONE],
   'POST /password-resets/redeem': [mutual, NEEDS_A_SECRET],
   'GET /invite-codes/{code}': [mutual, answers(OK, OK, OK, 404)],

@@ -50,12 +50,16 @@ describe('signing up and in', () => {
 });
 
 describe('a token', () => {
-  it('ends at sign-out, with its socket, and leaves other devices signed in', async () => {
+  it.each([
+    ['at sign-out', phone => phone.delete('/sessions/current')],
+    ['by its id alone', phone => httpCaller(community).delete(`/sessions/${phone.sessionId}`)],
+  ])('ends %s, with its socket, and leaves other devices signed in', async (_, end) => {
     const phone = await community.signUp();
     const laptop = httpCaller(community, (await signIn(phone.email, PASSWORD)).body.token);
     const socket = await community.listen(phone);
 
-    await phone.delete('/sessions/current');
+    expect((await httpCaller(community, phone.sessionId).send('GET', '/me')).status).toBe(401);
+    await end(phone);
     expect((await phone.send('GET', '/me')).status).toBe(401);
     await expect.poll(() => socket.connected).toBe(false);
     await expect(community.listen(phone)).rejects.toMatchObject({ data: { code: 'signed_out' } });

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { done } from './common';
+import { byId, done, recordId } from './common';
 import { endpoint } from './endpoint';
 import { PASSWORD_LENGTH } from './limits';
 import { ownProfile } from './members';
@@ -35,7 +35,11 @@ export const signInDetails = z.object({
   inviteCode,
 });
 
-export const admission = z.object({ token: z.string(), member: ownProfile });
+export const admission = z.object({
+  token: z.string(),
+  sessionId: recordId.describe('Can end this sign-in, and do nothing else.'),
+  member: ownProfile,
+});
 export type Admission = z.infer<typeof admission>;
 
 export const accountsApi = {
@@ -63,6 +67,15 @@ export const accountsApi = {
     path: '/sessions/current',
     summary: 'Sign out, ending this token and its sockets',
     access: 'account',
+    reply: done,
+    secret: true,
+  }),
+  revoke: endpoint({
+    method: 'DELETE',
+    path: '/sessions/:id',
+    summary: 'End a sign-in by its sessionId, for a device that has already dropped the token',
+    access: 'anyone',
+    params: byId,
     reply: done,
     secret: true,
   }),

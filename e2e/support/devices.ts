@@ -9,7 +9,8 @@ const stored = (name, state) => ({ name, value: JSON.stringify({ state, version:
 export async function openDevice({ browser, community, faults }, person, options = {}) {
   const { path = '/', reading, ...contextOptions } = options;
   const localStorage = [
-    person && stored('session', { token: person.token, memberId: person.id }),
+    person &&
+      stored('session', { token: person.token, sessionId: person.sessionId, memberId: person.id }),
     reading && stored('reading', reading),
   ].filter(Boolean);
 

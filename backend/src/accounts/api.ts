@@ -15,6 +15,7 @@ export function mountAccounts({ serve, addChore }: Platform) {
     run: (work, { body }, account) => signIn(work, account, body.inviteCode),
   });
   serve(accountsApi.signOut, signOut);
+  serve(accountsApi.revoke, (work, { params }) => signOut({ ...work, sessionId: params.id }));
 
   addChore(forgetOldAttempts);
   addChore(forgetEndedSessions);

@@ -3,6 +3,7 @@ import { and, eq, lte, ne } from 'drizzle-orm';
 
 import { createMember, readOwnProfile } from '../members/ownProfile';
 import { after, DAY } from '../platform/clock';
+import { onlyRow } from '../platform/database/database';
 import { fieldRefusal } from '../platform/refusal';
 import { accounts, sessions } from '../platform/tables/accounts';
 import { digestOf, randomToken } from '../platform/tokens';
@@ -14,10 +15,13 @@ const SESSION_LIFE = 180 * DAY;
 export async function admit(work: Work, memberId: string, inviteCode?: string): Promise<Admission> {
   if (inviteCode) await work.emit('inviteCodeGiven', { memberId, code: inviteCode });
   const token = randomToken();
-  await work.db
-    .insert(sessions)
-    .values({ memberId, tokenDigest: digestOf(token), expiresAt: after(work.now, SESSION_LIFE) });
-  return { token, member: await readOwnProfile({ ...work, viewerId: memberId }) };
+  const { sessionId } = onlyRow(
+    await work.db
+      .insert(sessions)
+      .values({ memberId, tokenDigest: digestOf(token), expiresAt: after(work.now, SESSION_LIFE) })
+      .returning({ sessionId: sessions.id }),
+  );
+  return { token, sessionId, member: await readOwnProfile({ ...work, viewerId: memberId }) };
 }
 
 export async function signUp(

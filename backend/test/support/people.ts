@@ -7,8 +7,8 @@ export const PASSWORD = 'correct horse battery';
 /** Someone who has signed up and written nothing yet. */
 export async function signUp(community, details = {}) {
   const account = { email: `${randomUUID()}@example.com`, password: PASSWORD, ...details };
-  const { token, member } = await httpCaller(community).post('/accounts', account);
-  return { ...httpCaller(community, token), ...account, id: member.id };
+  const { token, sessionId, member } = await httpCaller(community).post('/accounts', account);
+  return { ...httpCaller(community, token), ...account, id: member.id, sessionId };
 }
 
 /** Completes a profile. A signal is its text, or `{ text, audience }`. */

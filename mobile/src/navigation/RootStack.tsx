@@ -27,7 +27,7 @@ const documentTitle = {
     [ROUTES[route?.name ?? '']?.title, COMMON.appName].filter(Boolean).join(' · '),
 };
 
-export function RootStack({ stage }: { stage: Stage }) {
+export function RootStack({ stage, memberId }: { stage: Stage; memberId?: string }) {
   const { colours, dark } = useLook();
   const animation = useReducedMotion() ? 'none' : 'default';
   const first = FIRST_ROUTE[stage];
@@ -55,7 +55,8 @@ export function RootStack({ stage }: { stage: Stage }) {
           <Stack.Screen
             key={name}
             name={name}
-            navigationKey={stage}
+            // A reset link or another tab can change the member, whose screens hold their data.
+            navigationKey={`${stage} ${memberId}`}
             component={name === 'Tabs' ? Tabs : screenOf(name)}
             options={ROUTES[name]?.sheet && SHEET}
             // Another record is another screen, so that Back returns to this one.

@@ -7,6 +7,7 @@ import { followServer } from '@core/api/live';
 import { sendWaiting } from '@core/queue/sender';
 import type { Stage } from '@core/routes';
 import { SignedInAs, useOwnProfileQuery } from '@core/session/me';
+import { useRevocations } from '@core/session/revocation';
 import { useSession } from '@core/session/session';
 import { Screen } from '@shared/kit/Screen';
 import { Loaded } from '@shared/kit/States';
@@ -36,6 +37,7 @@ export function Shell() {
     void sendWaiting();
     return followServer(token);
   }, [token]);
+  useRevocations();
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.ground}>
@@ -47,7 +49,7 @@ export function Shell() {
         ) : (
           <SignedInAs value={me}>
             {me && <StatusStrip />}
-            <RootStack stage={stage} />
+            <RootStack stage={stage} memberId={me?.id} />
             {stage === 'member' &&
               FEATURES.map(
                 ({ Background }, at) => Background && <Background key={`${at} ${me?.id}`} />,

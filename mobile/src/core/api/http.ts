@@ -17,6 +17,8 @@ export const UNREACHABLE: Problem = {
   message: 'The server cannot be reached. Check your connection and try again.',
 };
 
+const SIGNED_OUT: Problem = { code: 'signed_out', message: 'You have signed out.' };
+
 /** A call that the server refused, or never answered. Its message is fit to show. */
 export class CallFailure extends Error {
   constructor(readonly problem: Problem) {
@@ -53,7 +55,7 @@ interface CallOptions {
 }
 
 export async function send({ method, path, input }: Call, options: CallOptions = {}) {
-  const { token } = useSession.getState();
+  const { token, memberId } = useSession.getState();
   const response = await http
     .request<unknown>({
       method,
@@ -69,6 +71,9 @@ export async function send({ method, path, input }: Call, options: CallOptions =
     .catch((fault: unknown) => {
       if (isCancel(fault)) throw fault;
     });
+
+  // A late answer is not the next member's to see.
+  if (useSession.getState().memberId !== memberId) throw new CallFailure(SIGNED_OUT);
 
   // A proxy's error page or a wi-fi sign-in page is not our server's answer, whatever its status.
   if (response && response.status < 300 && typeof response.data === 'object') {

@@ -7,3 +7,6 @@ export function saveJson(name: string, json: string) {
   setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);
   return Promise.resolve();
 }
+
+/** The page keeps no copy of a download. */
+export const forgetSavedJson = () => undefined;

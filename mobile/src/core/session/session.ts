@@ -3,13 +3,15 @@ import { tokenVault } from '../storage/tokenVault';
 
 interface Session {
   token: string | null;
+  /** What revokes the token, once the token itself has left this device. */
+  sessionId: string | null;
   /** Whose cache and queue are on this device. It outlasts an expired token. */
   memberId: string | null;
 }
 
 export const useSession = deviceStore<Session>(
   'session',
-  { token: null, memberId: null },
+  { token: null, sessionId: null, memberId: null },
   tokenVault,
 );
 

@@ -1,27 +1,34 @@
-import { accountsApi, type Admission } from '@intro-network/contracts/accounts';
+import type { Admission } from '@intro-network/contracts/accounts';
 import { meApi } from '@intro-network/contracts/members';
 
 import { forgetCache, queryClient, queryKeyOf } from '../api/cache';
-import { callApi } from '../api/http';
+import { forgetSavedJson } from '../device/saveJson';
 import { wipeAccountStores } from '../storage/keptStore';
+import { revokeWhenOnline } from './revocation';
 import { useSession } from './session';
 
 function forgetAccount() {
   wipeAccountStores();
   forgetCache();
+  forgetSavedJson();
 }
 
-export function beginSession({ token, member }: Admission) {
+function revokeToken() {
+  const { sessionId } = useSession.getState();
+  if (sessionId) revokeWhenOnline(sessionId);
+}
+
+export function beginSession({ token, sessionId, member }: Admission) {
+  revokeToken();
   if (member.id !== useSession.getState().memberId) forgetAccount();
   queryClient.setQueryData(queryKeyOf(meApi.read), member);
-  useSession.setState({ token, memberId: member.id });
+  useSession.setState({ token, sessionId, memberId: member.id });
 }
 
 /** Signs out, and wipes the account's cache, drafts and unsent writes from this device. */
 export function endSession() {
-  // Signing out must work offline too. The token then ends at its expiry.
-  callApi(accountsApi.signOut, {}).catch(() => undefined);
-  useSession.setState({ token: null, memberId: null });
+  revokeToken();
+  useSession.setState({ token: null, sessionId: null, memberId: null });
   forgetAccount();
 }
 

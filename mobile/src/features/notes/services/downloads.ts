@@ -5,7 +5,6 @@ import { compact } from 'es-toolkit';
 
 import { queryKeyOf } from '@core/api/cache';
 import { callApi, problemOf } from '@core/api/http';
-import { useSession } from '@core/session/session';
 
 import { replaceShelved, shelve, shelvedNote } from '../stores/shelves';
 
@@ -22,12 +21,11 @@ export function learnOf(id: string, note: Note | undefined) {
 }
 
 export async function downloadNote(id: string) {
-  const { memberId } = useSession.getState();
   const note = await callApi(notesApi.read, { params: { id } }).catch((fault: unknown) => {
     if (problemOf(fault).code === 'not_found') return undefined;
     throw fault;
   });
-  if (useSession.getState().memberId === memberId) learnOf(id, note);
+  learnOf(id, note);
 }
 
 /** Signing out clears the cache, which aborts `signal`. */
