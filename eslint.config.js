@@ -86,10 +86,7 @@ export default defineConfig(
   { languageOptions: { globals: globals.node }, rules: { eqeqeq: ['error', 'smart'] } },
   { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
-    files: SOURCE,
-    extends: [typescript.configs.recommendedTypeCheckedOnly],
     plugins: { 'import-x': importX },
-    languageOptions: { parserOptions: { projectService: true } },
     settings: {
       'import-x/extensions': ['.ts', '.tsx'],
       'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
@@ -100,6 +97,16 @@ export default defineConfig(
         }),
       ],
     },
+  },
+  // It drives the tests' untyped helpers, so tsc does not see it.
+  {
+    files: ['bench/app/**'],
+    rules: { 'import-x/named': 'error', 'import-x/no-unresolved': 'error' },
+  },
+  {
+    files: SOURCE,
+    extends: [typescript.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true } },
     rules: {
       'max-lines': ['error', { max: 250, skipBlankLines: true, skipComments: true }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
