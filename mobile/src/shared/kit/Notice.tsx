@@ -1,5 +1,5 @@
 import type { TintedTone } from '@intro-network/contracts/palette';
-import { type PropsWithChildren, useEffect } from 'react';
+import { memo, type PropsWithChildren, useEffect } from 'react';
 
 import { speak } from '@core/device/speak';
 import { useLook } from '@theme/look';
@@ -40,16 +40,14 @@ export function Notice({ message, tone = 'workingOn', icon, children }: PropsWit
   );
 }
 
-/** A small labelled mark, such as "Available now" or "Pending". */
-export function Mark({
-  label,
-  icon,
-  tone,
-}: {
+interface MarkProps {
   label: string;
   icon: IconName;
   tone: TintedTone | 'quiet';
-}) {
+}
+
+/** A small labelled mark, such as "Available now" or "Pending". */
+export const Mark = memo(function Mark({ label, icon, tone }: MarkProps) {
   // Large words stay beside the icon if they fit there, and otherwise have the full width below it.
   const overflow = useLook().stacked ? 'wrap' : 'stack';
   return (
@@ -60,4 +58,4 @@ export function Mark({
       </Words>
     </Row>
   );
-}
+});
