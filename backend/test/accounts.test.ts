@@ -16,7 +16,13 @@ describe('signing up and in', () => {
       password: PASSWORD,
     });
     expect(again).toMatchObject({ status: 409, body: { fields: { email: expect.any(String) } } });
-    expect((await signIn('ANA@example.com', PASSWORD)).body.member.id).toBe(ana.id);
+    for (const typed of [
+      'ANA@example.com',
+      '\u202aana@example.com\u202c',
+      'ａｎａ＠example．com',
+    ]) {
+      expect((await signIn(typed, PASSWORD)).body.member.id).toBe(ana.id);
+    }
   });
 
   it('names each field at fault', async () => {

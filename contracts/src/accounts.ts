@@ -6,10 +6,13 @@ import { PASSWORD_LENGTH } from './limits';
 import { ownProfile } from './members';
 import { storableString } from './text';
 
+/** Without the unseen marks that come with pasted text, or the wide forms of East Asian keyboards. */
+export const plainTyping = (typed: string) => typed.replace(/\p{Cf}/gu, '').normalize('NFKC');
+
 export const emailAddress = storableString('The e-mail address')
+  .overwrite(plainTyping)
   .trim()
   .toLowerCase()
-  .normalize('NFC')
   .max(254, 'That e-mail address is too long.')
   .regex(
     /^[^\s@"<>,;:()]+@[^\s@"<>,;:().]+(\.[^\s@"<>,;:().]+)+$/,

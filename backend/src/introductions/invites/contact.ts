@@ -1,11 +1,11 @@
-import { emailAddress } from '@intro-network/contracts/accounts';
+import { emailAddress, plainTyping } from '@intro-network/contracts/accounts';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 
 import { fieldRefusal } from '../../platform/refusal';
 
 /** Address books wrap what they copy in direction marks, a link's scheme or a name. */
 function unwrap(typed: string): string {
-  const visible = typed.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  const visible = plainTyping(typed);
   return (/<([^<>]+)>$/.exec(visible)?.[1] ?? visible).trim().replace(/^(mailto|tel):\s*/i, '');
 }
 
