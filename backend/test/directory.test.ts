@@ -213,6 +213,30 @@ describe('my connections', () => {
 });
 
 describe('a profile', () => {
+  it('shows my ask to me alone, and an intro to both until it ends', async () => {
+    const [me, them, middle] = await group('intro', ['Me', 'T', 'Middle']);
+    for (const party of [me, them]) await community.connect(middle, party);
+    const seen = async () => [
+      (await me.get(`/members/${them.id}`)).intro,
+      (await them.get(`/members/${me.id}`)).intro,
+    ];
+    const introducerId = middle.id;
+
+    const { id } = await me.post('/intros/asks', {
+      introducerId,
+      personId: them.id,
+      message: 'Hi',
+    });
+    expect(await seen()).toEqual([{ id, introducerId, proposed: false }, null]);
+
+    await middle.post(`/intros/${id}/propose`, {});
+    await me.post(`/intros/${id}/accept`);
+    expect(await seen()).toEqual(Array(2).fill({ id, introducerId, proposed: true }));
+
+    await them.post(`/intros/${id}/decline`);
+    expect(await seen()).toEqual([null, null]);
+  });
+
   it('names the mutual connections, and gives a conversation only to a connection', async () => {
     const [me, them, zoe, angel, mine] = await group('mutual', ['Me', 'T', 'Zoe', 'Ángel', 'M']);
     for (const other of [zoe, angel, mine]) await community.connect(me, other);

@@ -45,6 +45,10 @@ export const memberProfile = memberCard.extend({
     .object({ id: recordId, message: z.string() })
     .nullable()
     .describe('The pending request between the two, whichever of them sent it.'),
+  intro: z
+    .object({ id: recordId, introducerId: recordId, proposed: z.boolean() })
+    .nullable()
+    .describe('An open intro of the two, or my own ask for one.'),
   mutuals: z.array(memberFace).describe('Connections of both, in alphabetical order.'),
   conversationId: recordId.nullable().describe('Set while the two are connected.'),
 });
@@ -67,7 +71,7 @@ export const directoryApi = {
     access: 'member',
     params: byId,
     reply: memberProfile,
-    refreshOn: ['me', 'member', 'connection', 'request'],
+    refreshOn: ['me', 'member', 'connection', 'request', 'intro'],
   }),
   connections: endpoint({
     method: 'GET',

@@ -1,10 +1,15 @@
 import { and, type SQL } from 'drizzle-orm';
 
 import type { DomainEvents } from '../platform/domainEvents';
-import { connectRequests, intros, requestPendingAt } from '../platform/tables/introductions';
+import {
+  connectRequests,
+  introOpenAt,
+  intros,
+  requestPendingAt,
+} from '../platform/tables/introductions';
 import type { Work } from '../platform/work';
 import { lockMembers } from '../relations/application';
-import { introInvolving, introOpenAt, requestBetween, requestInvolving } from './conditions';
+import { introInvolving, requestBetween, requestInvolving } from './conditions';
 import { audienceOf, type StoredStatus } from './introRules';
 import type { RequestRow } from './requestRules';
 

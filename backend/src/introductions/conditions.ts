@@ -1,10 +1,9 @@
-import { and, eq, gt, inArray, or } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
 
 import { members } from '../platform/tables/members';
 import { connectRequests, intros } from '../platform/tables/introductions';
 import type { Reading } from '../platform/work';
 import { visibleTo } from '../members/cards';
-import { OPEN_STATUSES } from './introRules';
 
 export type Pair = [string, string];
 
@@ -23,9 +22,6 @@ export const introInvolving = (memberId: string) =>
     eq(intros.personAId, memberId),
     eq(intros.personBId, memberId),
   );
-
-export const introOpenAt = (now: Date, statuses = OPEN_STATUSES) =>
-  and(inArray(intros.status, statuses), gt(intros.expiresAt, now));
 
 /** Both are listed, and neither has blocked the other. */
 export async function canMeet({ db }: Reading, pair: Pair) {

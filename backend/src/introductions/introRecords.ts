@@ -2,11 +2,11 @@ import { and, eq, inArray, lte } from 'drizzle-orm';
 
 import { loadCards } from '../members/cards';
 import { notFound } from '../platform/refusal';
-import { intros } from '../platform/tables/introductions';
+import { introOpenAt, intros, OPEN_STATUSES } from '../platform/tables/introductions';
 import type { ReadingAs, WorkAs } from '../platform/work';
 import { lockMembers } from '../relations/application';
-import { introBetween, introOpenAt, type Pair } from './conditions';
-import { audienceOf, type IntroMove, nextIntroStatus, OPEN_STATUSES, peopleIn } from './introRules';
+import { introBetween, type Pair } from './conditions';
+import { audienceOf, type IntroMove, nextIntroStatus, peopleIn } from './introRules';
 
 export async function findIntro({ db, viewerId }: ReadingAs, id: string) {
   const [intro] = await db.select().from(intros).where(eq(intros.id, id));

@@ -8,7 +8,7 @@ import { INTRO_LIFE_DAYS } from '@intro-network/contracts/limits';
 
 import { after, DAY } from '../platform/clock';
 import { Refusal } from '../platform/refusal';
-import type { intros } from '../platform/tables/introductions';
+import { type intros, OPEN_STATUSES } from '../platform/tables/introductions';
 
 export type IntroRow = typeof intros.$inferSelect;
 export type StoredStatus = IntroRow['status'];
@@ -18,13 +18,6 @@ interface Viewing {
   viewerId: string;
   now: Date;
 }
-
-export const OPEN_STATUSES: StoredStatus[] = [
-  'requested',
-  'proposed',
-  'acceptedByA',
-  'acceptedByB',
-];
 
 export const lifeFrom = (now: Date) => after(now, INTRO_LIFE_DAYS * DAY);
 

@@ -7,10 +7,14 @@ import { loadCards, visibleTo } from '../members/cards';
 import { after, DAY } from '../platform/clock';
 import { byTime, timeKeyOf } from '../platform/keyset';
 import { toPage } from '../platform/paging';
-import { connectRequests, intros, requestPendingAt } from '../platform/tables/introductions';
+import {
+  connectRequests,
+  introOpenAt,
+  intros,
+  requestPendingAt,
+} from '../platform/tables/introductions';
 import { members } from '../platform/tables/members';
 import type { ReadingAs } from '../platform/work';
-import { introOpenAt } from './conditions';
 import { peopleIn } from './introRules';
 import { counterpartIn, introTime, viewIntro, viewRequest } from './views';
 

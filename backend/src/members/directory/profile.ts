@@ -1,9 +1,14 @@
 import type { MemberProfile, Relationship } from '@intro-network/contracts/directory';
 import type { MemberCard } from '@intro-network/contracts/members';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
 
 import { conversationSides } from '../../platform/tables/chat';
-import { connectRequests, requestPendingAt } from '../../platform/tables/introductions';
+import {
+  connectRequests,
+  introOpenAt,
+  intros,
+  requestPendingAt,
+} from '../../platform/tables/introductions';
 import { members } from '../../platform/tables/members';
 import type { ReadingAs } from '../../platform/work';
 import { connectedPair } from '../../relations/conditions';
@@ -29,6 +34,26 @@ async function pendingRequestWith({ db, now, viewerId }: ReadingAs, otherId: str
   return request;
 }
 
+/** The viewer learns of an ask only if it is their own. A proposed intro comes first. */
+async function openIntroWith({ db, now, viewerId }: ReadingAs, otherId: string) {
+  const { id, introducerId, personAId, personBId, proposedAt, requestedById } = intros;
+  const pair = [viewerId, otherId];
+  const [intro] = await db
+    .select({ id, introducerId, proposed: isNotNull(proposedAt).mapWith(Boolean) })
+    .from(intros)
+    .where(
+      and(
+        inArray(personAId, pair),
+        inArray(personBId, pair),
+        introOpenAt(now),
+        or(isNotNull(proposedAt), eq(requestedById, viewerId)),
+      ),
+    )
+    .orderBy(proposedAt, intros.createdAt)
+    .limit(1);
+  return intro ?? null;
+}
+
 async function conversationIdWith({ db, viewerId }: ReadingAs, otherId: string) {
   const [side] = await db
     .select({ id: conversationSides.conversationId })
@@ -52,6 +77,7 @@ export async function readMemberProfile(reading: ReadingAs, id: string): Promise
     ...card,
     relationship,
     request: request ? { id: request.id, message: request.message } : null,
+    intro: card.connected ? null : await openIntroWith(reading, id),
     mutuals: relationship === 'self' ? [] : await mutualsWith(reading, id),
     conversationId: card.connected ? await conversationIdWith(reading, id) : null,
   };

@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -59,6 +59,13 @@ export const connectRequests = pgTable(
 export const requestPendingAt = (now: Date) =>
   and(eq(connectRequests.status, 'pending'), gt(connectRequests.expiresAt, now));
 
+export const OPEN_STATUSES: (typeof introStatus.enumValues)[number][] = [
+  'requested',
+  'proposed',
+  'acceptedByA',
+  'acceptedByB',
+];
+
 export const intros = pgTable(
   'intros',
   {
@@ -101,3 +108,6 @@ export const intros = pgTable(
     ),
   ],
 );
+
+export const introOpenAt = (now: Date, statuses = OPEN_STATUSES) =>
+  and(inArray(intros.status, statuses), gt(intros.expiresAt, now));
