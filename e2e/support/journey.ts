@@ -58,7 +58,9 @@ export async function playJourney(open, { hands: { press, type } = FINGERS, devi
     await press(button(page, 'Send request'));
     await expect(button(page, 'See my request')).toBeVisible();
 
-    await press(button(card(cleo, `Request from ${name}`), 'Accept'));
+    const request = card(cleo, `Request from ${name}`);
+    await press(button(request, 'Asked to connect'));
+    await press(button(request, 'Accept'));
     await expect(button(page, 'Introduce to…')).toBeVisible();
     await back(page);
   }
@@ -68,7 +70,7 @@ export async function playJourney(open, { hands: { press, type } = FINGERS, devi
   await press(button(ana, 'Ask Cleo Park to introduce'));
   await type(field(ana, 'Your note'), note);
   await press(button(ana, 'Ask Cleo Park', { exact: true }));
-  await expect(field(ana, 'Your note')).toBeHidden();
+  await expect(button(ana, 'See my ask')).toBeVisible();
   await back(ana);
 
   await goTo(cleo, 'Intros');
@@ -78,7 +80,7 @@ export async function playJourney(open, { hands: { press, type } = FINGERS, devi
 
   await goTo(ben, 'Intros');
   const forBen = card(ben, 'Intro to Ana Reyes');
-  await expect(forBen).toContainText(note);
+  await expect(forBen).toContainText(`Cleo Park wroteAna Reyes says: “${note}”`);
   await expect(forBen).toContainText('Soil sensors');
   await press(button(forBen, 'Accept'));
   await expect(forBen).toContainText('You accepted');

@@ -14,6 +14,7 @@ export const visits = {
   },
   'Intros: empty': { as: 'stranger' },
   Request: { params: ({ request }) => ({ id: request.id }) },
+  Intro: { params: ({ intro }) => ({ id: intro.id }) },
   RequestComposer: {
     params: ({ stranger }) => ({ memberId: stranger.id }),
     async act(page) {

@@ -6,9 +6,9 @@ import type { introsRoutes } from './routes';
 import { AskIntroScreen } from './screens/AskIntroScreen';
 import { FulfilAskScreen } from './screens/FulfilAskScreen';
 import { IntrosScreen } from './screens/IntrosScreen';
+import { IntroScreen, RequestScreen } from './screens/ItemScreens';
 import { MakeIntroScreen } from './screens/MakeIntroScreen';
 import { RequestComposerScreen } from './screens/RequestComposerScreen';
-import { RequestScreen } from './screens/RequestScreen';
 
 export const introsFeature: Feature<typeof introsRoutes> = {
   screens: {
@@ -17,6 +17,7 @@ export const introsFeature: Feature<typeof introsRoutes> = {
     Request: RequestScreen,
     AskIntro: AskIntroScreen,
     MakeIntro: MakeIntroScreen,
+    Intro: IntroScreen,
     FulfilAsk: FulfilAskScreen,
   },
   useDot: useAnythingAwaiting,

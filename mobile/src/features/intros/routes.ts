@@ -8,6 +8,7 @@ declare module '@core/routes' {
     Request: { id: string };
     AskIntro: { personId: string; introducerId?: string };
     MakeIntro: { personId?: string; signal?: SignalKind } | undefined;
+    Intro: { id: string };
     FulfilAsk: { id: string };
   }
 }
@@ -18,5 +19,6 @@ export const introsRoutes = {
   Request: { path: 'requests/:id', title: 'Request to connect' },
   AskIntro: { path: 'members/:personId/ask', title: 'Ask for an intro' },
   MakeIntro: { path: 'intros/new', title: 'Make an intro' },
+  Intro: { path: 'intros/:id', title: 'Introduction' },
   FulfilAsk: { path: 'intros/:id/make', title: 'Make the intro' },
 } satisfies RouteTable;

@@ -31,20 +31,20 @@ export const TAB = {
   sections: {
     requests: {
       title: 'Requests',
-      empty: 'No requests. When someone asks to connect, you decide here.',
+      empty: 'No requests. You decide who connects.',
     },
-    asks: { title: 'Asked to introduce', empty: 'Nobody is asking you for an intro right now.' },
+    asks: { title: 'Asked to introduce', empty: 'Nobody is asking you for one.' },
     intros: {
       title: 'Intros for you',
-      empty: 'No intros yet. Open someone’s profile and ask a mutual connection for one.',
+      empty: 'None yet. Ask from someone’s profile.',
     },
-    sent: { title: 'Sent', empty: 'Nothing sent. Your requests, asks and intros will show here.' },
+    sent: { title: 'Sent', empty: 'Nothing sent. Yours will show here.' },
   },
 };
 
 export const CARD = {
-  showSignals: 'Show signals',
-  hideSignals: 'Hide signals',
+  introTitle: 'Introduction',
+  wrote: (author: Named) => `${named(author)} wrote`,
   accept: 'Accept',
   decline: 'Decline',
   withdraw: 'Withdraw',
@@ -55,7 +55,7 @@ export const CARD = {
   answerUnsent: 'Your answer is on its way',
 
   theyAsked: 'Asked to connect',
-  invitedYou: 'Invited you, and asked to connect',
+  invitedYou: 'Invited you to connect',
   youAsked: 'You asked to connect',
   requestFrom: (sender: Named) => `Request from ${named(sender)}`,
   requestTo: (recipient: Named) => `Request to ${named(recipient)}`,
@@ -164,6 +164,7 @@ export const MAKE = {
   notQuoted: (author: Named) =>
     `${named(author)} shares this signal with connections only, so it is not quoted.`,
   passOnNote: (asker: Named) => `Use ${named(asker)}’s note`,
+  quoteNote: (asker: Named, note: string) => `${named(asker)} says: “${note}”`,
   send: 'Send intro',
   sent: (one: Named, other: Named) => `Intro sent to ${both(one, other)}.`,
 };

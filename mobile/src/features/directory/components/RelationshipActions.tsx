@@ -29,11 +29,33 @@ function PendingRequest({ member: { request, relationship } }: { member: MemberP
   );
 }
 
+function OpenIntro({ member: { intro, mutuals } }: { member: MemberProfile }) {
+  const navigation = useNavigation();
+  const introducer = mutuals.find(({ id }) => id === intro?.introducerId);
+  if (!intro || !introducer) return null;
+  const { id, proposed } = intro;
+  return (
+    <Card tone="needNow">
+      <Mark
+        icon="git-merge-outline"
+        tone="needNow"
+        label={(proposed ? WORDS.introProposed : WORDS.introAsked)(introducer.name)}
+      />
+      <Button
+        kind={proposed ? 'primary' : 'secondary'}
+        label={proposed ? WORDS.seeIntro : WORDS.seeAsk}
+        onPress={() => navigation.navigate('Intro', { id })}
+      />
+    </Card>
+  );
+}
+
 /** What I can do next with this member. Only a connection can be messaged. */
 export function RelationshipActions({ member }: { member: MemberProfile }) {
   const navigation = useNavigation();
-  const { id, relationship } = member;
-  const [mutual] = member.mutuals;
+  const { id, relationship, intro } = member;
+  // While one mutual has not answered, another can be asked.
+  const mutual = !intro?.proposed && member.mutuals.find(one => one.id !== intro?.introducerId);
 
   if (relationship === 'self') {
     return <Button label={WORDS.editSignals} onPress={() => navigation.navigate('SignalEditor')} />;
@@ -53,8 +75,10 @@ export function RelationshipActions({ member }: { member: MemberProfile }) {
   }
   return (
     <Stack gap="sm">
+      <OpenIntro member={member} />
       {relationship === 'none' ? (
         <Button
+          kind={intro ? 'secondary' : 'primary'}
           label={WORDS.askToConnect}
           onPress={() => navigation.navigate('RequestComposer', { memberId: id })}
         />

@@ -4,7 +4,7 @@ import { Section } from '@shared/kit/Layout';
 
 import { useSection } from '../hooks/useSection';
 import { TAB } from '../wording';
-import { SignalsFolded } from './CardParts';
+import { CardsFold } from './CardParts';
 import { ItemCard } from './ItemCard';
 
 /** For Home: the newest requests and intros that need my answer, or nothing. */
@@ -13,11 +13,11 @@ export function AwaitingAnswer() {
   if (!items?.length) return null;
   return (
     <Section title={TAB.awaiting}>
-      <SignalsFolded value>
+      <CardsFold value>
         {items.map(item => (
           <ItemCard key={item.id} item={item} accept={accept} />
         ))}
-      </SignalsFolded>
+      </CardsFold>
       {hasNextPage && (
         <Button
           kind="secondary"

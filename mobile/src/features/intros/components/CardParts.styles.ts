@@ -8,4 +8,6 @@ export const useStyles = themedStyles(({ colours, stacked }) => ({
     padding: stacked ? SPACE.sm : SPACE.md,
   },
   top: { rowGap: 0 },
+  folding: { paddingVertical: SPACE.md },
+  emblem: { backgroundColor: colours.tint, borderRadius: RADIUS.pill, padding: SPACE.sm },
 }));

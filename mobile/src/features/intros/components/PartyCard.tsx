@@ -26,7 +26,7 @@ export function PartyCard({ intro, onAccept }: { intro: Intro; onAccept: () => u
     if (status !== 'proposed') return <Ended label={CARD.ended} />;
     return (
       <>
-        <TheirWords text={intro.reason} />
+        <TheirWords text={intro.reason} author={introducer} />
         {intro.myAnswer ? (
           <Waiting item={intro} label={CARD.youAccepted} undo="decline" />
         ) : (

@@ -2,14 +2,17 @@ import { View } from 'react-native';
 
 import type { QueuedWrite } from '@core/queue/store';
 import { Button } from '@shared/kit/Button';
-import { Card, Section } from '@shared/kit/Layout';
+import { Icon } from '@shared/kit/Icon';
+import { Card, Row, Section, Stack } from '@shared/kit/Layout';
 import { Mark } from '@shared/kit/Notice';
 import { Bones, Failed } from '@shared/kit/States';
 import { Words } from '@shared/kit/Words';
+import { useLook } from '@theme/look';
 
 import { useSection } from '../hooks/useSection';
 import { TAB } from '../wording';
-import { EmptyLine, TheirWords } from './CardParts';
+import { TheirWords } from './CardParts';
+import { useStyles } from './CardParts.styles';
 import { ItemCard } from './ItemCard';
 
 const ICONS = {
@@ -25,9 +28,33 @@ interface Props {
   unsent?: QueuedWrite<unknown>[];
 }
 
-export function TabSection({ section, unsent = [] }: Props) {
+/** It is short, so that a card in a later section is still on the first screen. */
+function EmptySection({ section }: Props) {
+  const styles = useStyles();
   const { title, empty } = TAB.sections[section];
+  return (
+    <Row role="region" aria-label={title} overflow="stack" gap="md">
+      {!useLook().stacked && (
+        <View style={styles.emblem}>
+          <Icon name={ICONS[section]} tone="action" size={24} />
+        </View>
+      )}
+      <Stack gap="none" grow>
+        <Words level={2} strong>
+          {title}
+        </Words>
+        <Words variant="label" tone="quiet">
+          {empty}
+        </Words>
+      </Stack>
+    </Row>
+  );
+}
+
+export function TabSection({ section, unsent = [] }: Props) {
+  const { title } = TAB.sections[section];
   const { items, error, refetch, hasNextPage, fetchNextPage, accept } = useSection(section);
+  if (items?.length === 0 && unsent.length === 0) return <EmptySection section={section} />;
 
   return (
     <View role="region" aria-label={title}>
@@ -40,9 +67,6 @@ export function TabSection({ section, unsent = [] }: Props) {
           </Card>
         ))}
         {!items && (error ? <Failed fault={error} retry={refetch} /> : <Bones rows={1} />)}
-        {items?.length === 0 && unsent.length === 0 && (
-          <EmptyLine icon={ICONS[section]} message={empty} />
-        )}
         {items?.map(item => (
           <ItemCard key={item.id} item={item} accept={accept} />
         ))}

@@ -1,4 +1,4 @@
-import type { SectionItem } from '@intro-network/contracts/intros';
+import { type Intro, introWords, type SectionItem } from '@intro-network/contracts/intros';
 
 import type { ScreenProps } from '@core/routes';
 import { Card } from '@shared/kit/Layout';
@@ -12,6 +12,12 @@ import { useListedItem } from '../hooks/useListedItem';
 import { introWrites } from '../services/writes';
 import { MAKE } from '../wording';
 
+/** The reason is read as the introducer's own words, so the asker's are quoted where there is room. */
+function noteToPassOn({ personA, askMessage }: Intro) {
+  const reason = askMessage && MAKE.quoteNote(personA, askMessage);
+  return introWords.safeParse({ reason }).success ? reason : askMessage;
+}
+
 function content(intro: SectionItem) {
   const { id } = intro;
   if (intro.status !== 'requested' || intro.role !== 'introducer') return <ItemCard item={intro} />;
@@ -22,7 +28,7 @@ function content(intro: SectionItem) {
       </Card>
       <ReasonForm
         pair={[intro.personA, intro.personB]}
-        note={intro.askMessage}
+        note={noteToPassOn(intro)}
         submit={(reason, description) =>
           introWrites.propose.submit(
             { params: { id }, body: { reason } },

@@ -7,7 +7,7 @@ import { Notice } from '@shared/kit/Notice';
 import { Screen } from '@shared/kit/Screen';
 
 import { Approach } from '../components/Approach';
-import { OneRequest } from '../components/OneRequest';
+import { OneItem } from '../components/OneItem';
 import { RequestForm } from '../components/RequestForm';
 import { APPROACH, COMPOSER } from '../wording';
 
@@ -17,7 +17,7 @@ function content(member: MemberProfile, allowance: RequestAllowance | undefined)
   return (
     <Stack>
       {member.relationship === 'requestReceived' && <Notice message={APPROACH.crossed(member)} />}
-      <OneRequest id={member.request.id} />
+      <OneItem kind="request" id={member.request.id} />
     </Stack>
   );
 }

@@ -10,6 +10,10 @@ export const otherPartyIn = ({ role, personA, personB }: Intro) =>
 export const counterpartOf = (item: SectionItem) =>
   item.kind === 'request' ? item.member : otherPartyIn(item);
 
+/** The member whom an item that awaits my answer is mainly about. */
+export const mainPersonIn = (item: SectionItem) =>
+  item.kind === 'intro' && item.role === 'introducer' ? item.personA : counterpartOf(item);
+
 /** Names an item where its card is out of sight: for screen readers, and in the queue. */
 export function subjectOf(item: SectionItem): string {
   if (item.kind === 'request')
