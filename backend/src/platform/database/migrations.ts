@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { sql } from 'drizzle-orm';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
 
 import { SetupError } from '../refusal';
 import { type Db, onlyRow, reasonOf, rowsOf } from './database';
@@ -25,14 +27,10 @@ export async function countMigrations(db: Db): Promise<number> {
 }
 
 /**
- * Runs a driver's migrator. That applies whatever is dated after the database's last migration, and
+ * Runs Drizzle's migrator. That applies whatever is dated after the database's last migration, and
  * says nothing of a database that is ahead, or of a migration that it passed over.
  */
-export async function applyMigrations<Driven extends Db>(
-  db: Driven,
-  migrate: (db: Driven, options: { migrationsFolder: string }) => Promise<void>,
-  migrationsFolder: string,
-) {
+export async function applyMigrations(db: NodePgDatabase, migrationsFolder: string) {
   await migrate(db, { migrationsFolder }).catch((fault: unknown) => {
     throw new SetupError(
       `Cannot create or upgrade the tables: ${reasonOf(fault)}. The database must be UTF-8 with ICU, belong to its user, and serve Intro Network alone.`,

@@ -1,5 +1,4 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { noop } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -31,7 +30,7 @@ async function connectAlone(connectionString: string): Promise<pg.Client> {
 /** Instances that start together take turns: the lock ends with this connection. */
 async function migrateAlone(client: pg.Client, migrationsFolder: string) {
   await client.query("select pg_advisory_lock(hashtext('migrations'))");
-  await applyMigrations(drizzle({ client }), migrate, migrationsFolder);
+  await applyMigrations(drizzle({ client }), migrationsFolder);
 }
 
 export async function openPostgres(
@@ -49,6 +48,8 @@ export async function openPostgres(
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: 10_000,
+    // A new connection must prepare its statements again, so quiet spells keep a few.
+    min: 2,
     statement_timeout: 30_000,
     // When either end vanishes without a word, its locks are released and its queries fail.
     idle_in_transaction_session_timeout: 60_000,
