@@ -13,7 +13,8 @@ UPDATE "members" SET
 	), '')::tsvector;--> statement-breakpoint
 CREATE INDEX "members_premium_by_name" ON "members" USING btree ("name","id","premium_until","available_until") WHERE listed and premium_until is not null;--> statement-breakpoint
 CREATE INDEX "members_available_by_name" ON "members" USING btree ("name","id","available_until","premium_until") WHERE listed and available_until is not null;--> statement-breakpoint
-CREATE INDEX "members_search" ON "members" USING gin ("search");--> statement-breakpoint
+CREATE INDEX "members_search" ON "members" USING gin ("search") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "members_premium_search" ON "members" USING gin ("search") WITH (fastupdate=false) WHERE premium_until is not null;--> statement-breakpoint
 ALTER TABLE "members" DROP COLUMN "search_for_members";--> statement-breakpoint
 ALTER TABLE "members" DROP COLUMN "search_for_connections";--> statement-breakpoint
 ALTER TABLE "entitlements" DROP COLUMN "started_at";--> statement-breakpoint

@@ -3,6 +3,8 @@ import { type SignalSet, visibleSignals } from '@intro-network/contracts/signals
 import { and, sql } from 'drizzle-orm';
 
 import { statement } from '../platform/database/database';
+import { packed } from '../platform/database/packed';
+import { parameter } from '../platform/database/parameter';
 import { notFound } from '../platform/refusal';
 import { members } from '../platform/tables/members';
 import type { ReadingAs } from '../platform/work';
@@ -18,12 +20,18 @@ export const faceColumns = {
   photoVersion: members.photoVersion,
 };
 
-/** What `toCard` needs. Signals leave the server only through it, or its `signalsFor`. */
-export const cardColumns = (viewer: MemberRef) => ({
+/** For a query whose every row comes from the viewer's connections. Others use `cardColumns`. */
+export const CONNECTION_COLUMNS = {
   ...faceColumns,
   headline: members.headline,
   availableUntil: members.availableUntil,
   signals: members.signals,
+  connected: sql<boolean>`true`,
+};
+
+/** What `toCard` needs. Signals leave the server only through it, or its `signalsFor`. */
+export const cardColumns = (viewer: MemberRef) => ({
+  ...CONNECTION_COLUMNS,
   connected: connectedPair(viewer, members.id),
 });
 
@@ -60,18 +68,18 @@ export const toCard = ({ now, viewerId }: ReadingAs, row: CardRow): MemberCard =
   Object.assign(toHeading(now, row), { signals: signalsFor(viewerId, row) });
 
 const findCards = statement(db => {
-  const viewer = sql.placeholder('viewerId');
+  const viewer = parameter('viewerId', 'uuid');
   return db
-    .select(cardColumns(viewer))
+    .select({ card: packed(cardColumns(viewer)) })
     .from(members)
-    .where(and(sql`${members.id} = any(${sql.placeholder('ids')})`, visibleTo(viewer)))
+    .where(and(sql`${members.id} = any(${parameter('ids', 'uuid[]')})`, visibleTo(viewer)))
     .prepare('find_cards');
 });
 
 /** The cards of these members, in one query. Those hidden from the viewer are left out. */
 export async function loadCards(reading: ReadingAs, ids: string[]) {
   const rows = await findCards(reading.db).execute({ viewerId: reading.viewerId, ids });
-  return new Map(rows.map(row => [row.id, toCard(reading, row)]));
+  return new Map(rows.map(({ card }) => [card.id, toCard(reading, card)]));
 }
 
 /** One member's card. An unknown, unlisted or blocked member gets the same 404. */

@@ -3,7 +3,7 @@ import { SIGNAL_KINDS, type SignalKind } from '@intro-network/contracts/signals'
 import { and, asc, desc, eq, gt, lt, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
-import { cardColumns, signalsFor, toHeading, visibleTo } from '../members/cards';
+import { CONNECTION_COLUMNS, signalsFor, toHeading, visibleTo } from '../members/cards';
 import { type Db, statement } from '../platform/database/database';
 import { packed } from '../platform/database/packed';
 import { LIMIT, parameter } from '../platform/database/parameter';
@@ -43,8 +43,7 @@ function entriesQuery(db: Db, direction: typeof asc) {
     .as('candidates');
 
   const { seq, kinds, at } = feedEntries;
-  // Every author was found among the viewer's connections.
-  const row = packed({ seq, kinds, at, ...cardColumns(viewer), connected: sql<boolean>`true` });
+  const row = packed({ seq, kinds, at, ...CONNECTION_COLUMNS });
   const entry = db
     .select({ row: row.as('row') })
     .from(feedEntries)

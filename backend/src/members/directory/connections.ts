@@ -5,12 +5,13 @@ import { sharedWordForms } from '@intro-network/contracts/sharedWords';
 import { SIGNAL_KINDS } from '@intro-network/contracts/signals';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
+import { packed } from '../../platform/database/packed';
 import { byName } from '../../platform/keyset';
 import { toPage } from '../../platform/paging';
 import { members } from '../../platform/tables/members';
 import { connections } from '../../platform/tables/relations';
 import type { ReadingAs } from '../../platform/work';
-import { cardColumns, requireCard, toCard, visibleTo } from '../cards';
+import { CONNECTION_COLUMNS, requireCard, toCard, visibleTo } from '../cards';
 import { holdsSignalTerm, matchesAsConnection } from '../searchIndex';
 
 /** Connections whose signals share a word with what the viewer may see of another member's. */
@@ -36,16 +37,29 @@ export async function listConnections(
     .select({ id: connections.otherId })
     .from(connections)
     .where(eq(connections.memberId, viewerId));
-  // The array makes a search start from the connections, and not walk the community by name.
+  const connected = inArray(members.id, others);
+  // The array makes a search start from the connections. A long plain list is found by walking the
+  // community's names, where the second test is a hash that saves a lookup for each stranger.
   const listed = matches
     ? and(sql`${members.id} = any(array${others})`, matches)
-    : inArray(members.id, others);
+    : and(connected, sql`(${connected}) is true`);
 
-  const rows = await db
-    .select(cardColumns(viewerId))
+  // Choosing the page first keeps that walk within the index.
+  const page = db
+    .select({ id: members.id })
     .from(members)
     .where(and(visibleTo(viewerId), listed, resume))
     .orderBy(...orderBy)
     .limit(limit + 1);
-  return toPage(rows, limit, keyOf, row => toCard(reading, row));
+  const rows = await db
+    .select({ card: packed(CONNECTION_COLUMNS) })
+    .from(members)
+    .where(sql`${members.id} = any(array${page})`)
+    .orderBy(...orderBy);
+  return toPage(
+    rows.map(({ card }) => card),
+    limit,
+    keyOf,
+    card => toCard(reading, card),
+  );
 }

@@ -1,5 +1,5 @@
 import { DIRECTORY_SECTIONS, type DirectorySection } from '@intro-network/contracts/directory';
-import { and, gt, type SQL, sql } from 'drizzle-orm';
+import { and, gt, gte, type SQL, sql } from 'drizzle-orm';
 
 import { wasEntitledAt } from '../../entitlements/application';
 import { type Db, statement } from '../../platform/database/database';
@@ -20,55 +20,56 @@ const lastName = parameter('lastName', 'text');
 const lastId = parameter('lastId', 'uuid');
 
 const premium = wasEntitledAt(parameter('asOf', 'timestamptz'));
-const standard = sql`(${premium}) is not true`;
+const BELONGS = { premium, standard: sql`(${premium}) is not true` };
 const available = gt(members.availableUntil, parameter('now', 'timestamptz'));
 
 /** Matches on what the viewer may see of each member. */
 const mayMatch = sql`(${openTerms} @@ ${words}
   or ${members.id} = ${viewer} or ${connectedPair(viewer, members.id)})`;
 
-/** A section's place in `DIRECTORY_SECTIONS`. */
-const rank = sql<number>`(${standard})::int`;
+/** Joins a query's own conditions to the one that resumes the list. */
+type Narrowing = (resume: SQL) => SQL | undefined;
 
-const selectEntries = (db: Db, conditions: (SQL | undefined)[]) =>
-  db
+function sectionQuery(db: Db, section: DirectorySection, narrow: Narrowing) {
+  const rank = sql<number>`${sql.raw(String(DIRECTORY_SECTIONS.indexOf(section)))}`;
+  const resumed = (key: SQL, start: string) =>
+    sql`case when ${rank} = ${lastRank} then ${key} else ${sql.raw(`'${start}'`)} end`;
+  const resume = sql`(${members.name}, ${members.id}) >
+    (${resumed(lastName, '')}, ${resumed(lastId, NIL)})`;
+
+  return db
     .select({ entry: packed({ ...cardColumns(viewer), rank }) })
     .from(members)
-    .where(and(visibleTo(viewer), ...conditions));
-
-/** Fetches every match by the search index, and sorts them. */
-function lookUp(db: Db, filter?: SQL) {
-  const resume = sql`(${rank}, ${members.name}, ${members.id}) > (${lastRank}, ${lastName}, ${lastId})`;
-  return selectEntries(db, [sql`${members.search} @@ ${words}`, mayMatch, filter, resume])
-    .orderBy(rank, members.name, members.id)
+    .where(and(visibleTo(viewer), gte(rank, lastRank), BELONGS[section], narrow(resume)))
+    .orderBy(members.name, members.id)
     .limit(LIMIT);
 }
 
 /**
- * Reads the sections alphabetically until the page is full. PostgreSQL runs the halves of this union
- * in turn, and ordering the whole would make it read the second even when the first was enough.
+ * PostgreSQL runs the halves of this union in turn. Ordering the whole would make it read the second
+ * even when the first has filled the page.
  */
-function walk(db: Db, filter?: SQL) {
-  function section(name: DirectorySection, belongs?: SQL) {
-    const place = sql.raw(String(DIRECTORY_SECTIONS.indexOf(name)));
-    const resumed = (key: SQL, start: string) =>
-      sql`case when ${place} = ${lastRank} then ${key} else ${sql.raw(`'${start}'`)} end`;
-    const resume = sql`${place} >= ${lastRank} and (${members.name}, ${members.id}) > (
-      ${resumed(lastName, '')}, ${resumed(lastId, NIL)})`;
-    return selectEntries(db, [belongs, filter, resume])
-      .orderBy(members.name, members.id)
-      .limit(LIMIT);
-  }
-  return section('premium', premium).unionAll(section('standard', standard)).limit(LIMIT);
-}
+const pageQuery = (name: string, narrow: Narrowing) =>
+  statement(db =>
+    sectionQuery(db, 'premium', narrow)
+      .unionAll(sectionQuery(db, 'standard', narrow))
+      .limit(LIMIT)
+      .prepare(`directory_${name}`),
+  );
 
-// As a function, the match is beyond the search index's reach.
-const matchesRowByRow = and(sql`ts_match_vq(${members.search}, ${words})`, mayMatch);
+/** A condition that is tested row by row, since no index can serve it in this form. */
+const unindexed = (...conditions: (SQL | undefined)[]) => sql`(${and(...conditions)}) is true`;
 
 const withFilter = (name: string, filter?: SQL) => ({
-  browse: statement(db => walk(db, filter).prepare(`browse_${name}`)),
-  walk: statement(db => walk(db, and(filter, matchesRowByRow)).prepare(`walk_${name}`)),
-  lookUp: statement(db => lookUp(db, filter).prepare(`look_up_${name}`)),
+  browse: pageQuery(`browse_${name}`, resume => and(resume, filter)),
+  /** Fetches a section's every match by the search index, and sorts them. */
+  lookUp: pageQuery(`look_up_${name}`, resume =>
+    and(sql`${members.search} @@ ${words}`, unindexed(resume, filter, mayMatch)),
+  ),
+  /** Reads alphabetically until the page is full. The function is `@@`, out of the index's reach. */
+  walk: pageQuery(`walk_${name}`, resume =>
+    and(resume, filter, sql`ts_match_vq(${members.search}, ${words})`, mayMatch),
+  ),
 });
 
 export const DIRECTORY_QUERIES = {

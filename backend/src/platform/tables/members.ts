@@ -4,6 +4,9 @@ import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 
 import { bytes, collatedText, moment, ownId, searchVector } from './columns';
 
+/** Otherwise new terms wait in an unsorted list, which every search reads whole. */
+const NO_BACKLOG = { fastupdate: false };
+
 export const members = pgTable(
   'members',
   {
@@ -38,7 +41,11 @@ export const members = pgTable(
       .where(sql`listed and available_until is not null`),
     // Curators also list those who are not listed.
     index('members_all_by_name').on(table.name, table.id),
-    index('members_search').using('gin', table.search),
+    index('members_search').using('gin', table.search).with(NO_BACKLOG),
+    index('members_premium_search')
+      .using('gin', table.search)
+      .with(NO_BACKLOG)
+      .where(sql`premium_until is not null`),
   ],
 );
 
