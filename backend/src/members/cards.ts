@@ -20,7 +20,7 @@ export const faceColumns = {
   photoVersion: members.photoVersion,
 };
 
-/** For a query whose every row comes from the viewer's connections. Others use `cardColumns`. */
+/** For a query of the viewer or their connections alone. Others use `cardColumns`. */
 export const CONNECTION_COLUMNS = {
   ...faceColumns,
   headline: members.headline,

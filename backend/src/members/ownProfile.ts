@@ -1,17 +1,18 @@
 import type { OwnProfile } from '@intro-network/contracts/members';
 import { SIGNAL_KINDS, type SignalEdits, type SignalKind } from '@intro-network/contracts/signals';
-import { eq } from 'drizzle-orm';
-import { isEqual } from 'es-toolkit';
+import { eq, isNotNull, sql } from 'drizzle-orm';
+import { isEqual, omit, pick } from 'es-toolkit';
 
-import { entitlementOf } from '../entitlements/application';
-import { isCurator } from '../platform/bearer';
-import { onlyRow } from '../platform/database/database';
+import { entitledAt } from '../entitlements/application';
+import { onlyRow, statement } from '../platform/database/database';
+import { parameter } from '../platform/database/parameter';
 import { notFound } from '../platform/refusal';
 import { accounts } from '../platform/tables/accounts';
+import { curators } from '../platform/tables/curation';
 import { members } from '../platform/tables/members';
 import type { ReadingAs, Work, WorkAs } from '../platform/work';
 import { connectionIdsOf } from '../relations/application';
-import { cardColumns, toCard } from './cards';
+import { CONNECTION_COLUMNS, toHeading } from './cards';
 import { applySignalEdits, isComplete, type Profile } from './domain';
 import { searchVectorOf } from './searchIndex';
 
@@ -20,27 +21,32 @@ export async function createMember({ db, now }: Work): Promise<string> {
   return onlyRow(made).id;
 }
 
-export async function readOwnProfile(reading: ReadingAs): Promise<OwnProfile> {
-  const { db, viewerId } = reading;
-  const { profileComplete, suspendedAt } = members;
-  const [row] = await db
-    .select({ ...cardColumns(viewerId), profileComplete, suspendedAt, email: accounts.email })
+const findOwnProfile = statement(db =>
+  db
+    .select({
+      ...CONNECTION_COLUMNS,
+      email: accounts.email,
+      profileComplete: members.profileComplete,
+      suspendedAt: members.suspendedAt,
+      isPremium: sql<boolean>`(${entitledAt(parameter('now', 'timestamptz'))}) is true`,
+      premiumUntil: members.premiumUntil,
+      isCurator: isNotNull(curators.memberId).mapWith(Boolean),
+    })
     .from(members)
     .innerJoin(accounts, eq(accounts.memberId, members.id))
-    .where(eq(members.id, viewerId));
-  if (!row) throw notFound('account');
+    .leftJoin(curators, eq(curators.memberId, members.id))
+    .where(eq(members.id, parameter('viewerId', 'uuid')))
+    .prepare('find_own_profile'),
+);
 
-  const { id, name, headline, photoUrl, availableUntil } = toCard(reading, row);
-  const entitlement = await entitlementOf(reading, viewerId);
+export async function readOwnProfile({ db, now, viewerId }: ReadingAs): Promise<OwnProfile> {
+  const [row] = await findOwnProfile(db).execute({ viewerId, now: now.toISOString() });
+  if (!row) throw notFound('account');
   return {
-    ...{ id, name, headline, photoUrl, availableUntil },
-    email: row.email,
-    signals: row.signals,
-    profileComplete: row.profileComplete,
+    ...omit(toHeading(now, row), ['connected']),
+    ...pick(row, ['email', 'signals', 'profileComplete', 'isPremium', 'isCurator']),
     suspended: row.suspendedAt !== null,
-    isPremium: entitlement?.active ?? false,
-    premiumExpiresAt: entitlement?.endsAt.toISOString() ?? null,
-    isCurator: await isCurator(db, viewerId),
+    premiumExpiresAt: row.premiumUntil?.toISOString() ?? null,
   };
 }
 
