@@ -11,6 +11,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { loadRules } from '../src/accounts/rules';
 import { after, HOUR } from '../src/platform/clock';
 import { openChat } from './support/chat';
+import { POSTGRES } from './support/community';
 import { completeProfile, PASSWORD } from './support/people';
 import { testCommunity } from './support/testCommunity';
 
@@ -180,6 +181,25 @@ describe('a member’s own data', () => {
     );
     expect((await community.signUp({ email: zelda.email })).id).not.toBe(zelda.id);
   });
+});
+
+it.runIf(POSTGRES)('refuses a write that the deletion of its account overtakes', async () => {
+  const leaver = await community.join('Leaver');
+  const { transact, read } = community.platform;
+  const waiting = sql`select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  let writing;
+  await transact(async ({ db }) => {
+    await db.execute(sql`delete from members where id = ${leaver.id}`);
+    writing = leaver.send(
+      'POST',
+      '/notes',
+      { discussed: 'Too late' },
+      { 'idempotency-key': 'late' },
+    );
+    await expect.poll(async () => (await read().db.execute(waiting)).rowCount).toBe(1);
+  });
+  expect((await writing).body.code).toBe('not_found');
 });
 
 describe('the rules page', () => {

@@ -5,6 +5,7 @@ import type { Clock } from './clock';
 import type { Database, Db } from './database/database';
 import type { DomainEvents } from './domainEvents';
 import type { Live } from './live';
+import { notFound } from './refusal';
 
 /** All that a read needs. */
 export interface Reading {
@@ -31,9 +32,13 @@ type Listener<Name extends keyof DomainEvents> = (
   event: DomainEvents[Name],
 ) => Promise<unknown>;
 
-const DEADLOCK = '40P01';
-const lostDeadlock = (fault: unknown) =>
-  (fault as { cause?: { code?: string } }).cause?.code === DEADLOCK;
+const codeOf = (fault: unknown) => (fault as { cause?: { code?: string } }).cause?.code;
+const lostDeadlock = (fault: unknown) => codeOf(fault) === '40P01';
+
+/** A foreign key fails when what a write refers to is deleted while the write is under way. */
+function explainDeletion(fault: unknown): never {
+  throw codeOf(fault) === '23503' ? notFound('account or item') : fault;
+}
 
 export function createTransactor(database: Database, clock: Clock, live: Live) {
   const listeners: { [Name in keyof DomainEvents]?: Listener<Name>[] } = {};
@@ -63,7 +68,7 @@ export function createTransactor(database: Database, clock: Clock, live: Live) {
 
   /** Inside `job`, use only `work.db`: on the embedded database any other handle waits for ever. */
   const transact = <Result>(job: (work: Work) => Promise<Result>) =>
-    retry(() => attempt(job), { retries: 3, shouldRetry: lostDeadlock });
+    retry(() => attempt(job), { retries: 3, shouldRetry: lostDeadlock }).catch(explainDeletion);
 
   return { on, transact };
 }
