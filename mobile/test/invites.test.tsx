@@ -14,3 +14,13 @@ it('hands an invite’s note and link to the system share sheet', async () => {
   expect(message).toMatch(/^Wolfeschlegel.*\n\nMaximiliana .* vouches for you/);
   expect(message.split('\n').at(-1)).toBe(world.invite.link);
 });
+
+it('dims behind the status bar for as long as the sheet is open', async () => {
+  const shade = () => screen.queryByTestId('margin-shade', { includeHiddenElements: true });
+  await launch(world.me, '/invite');
+  const close = await screen.findByRole('button', { name: 'Close' });
+  expect(shade()).not.toBeNull();
+
+  fireEvent.press(close);
+  await waitFor(() => expect(shade()).toBeNull());
+});

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { followServer } from '@core/api/live';
+import { useMarginsUncovered } from '@core/device/Layer';
 import { sendWaiting } from '@core/queue/sender';
 import type { Stage } from '@core/routes';
 import { SignedInAs, useOwnProfileQuery } from '@core/session/me';
@@ -24,6 +25,12 @@ function stageOf(me: OwnProfile | null): Stage {
   return me.profileComplete ? 'member' : 'onboarding';
 }
 
+/** Lies beneath the screens, so it shows only beside them and behind the status bar. */
+function MarginShade() {
+  const styles = useStyles();
+  return useMarginsUncovered() && <View testID="margin-shade" style={styles.shade} />;
+}
+
 /** The centred column that holds the status strip and whichever screens the sign-in allows. */
 export function Shell() {
   const styles = useStyles();
@@ -41,6 +48,7 @@ export function Shell() {
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.ground}>
+      <MarginShade />
       <View style={styles.column}>
         {token && !me ? (
           <Screen title={COMMON.appName}>

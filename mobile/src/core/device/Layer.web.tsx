@@ -10,3 +10,5 @@ export function Layer({ label, onClose, covered, children }: LayerProps) {
     </Modal>
   );
 }
+
+export const useMarginsUncovered = () => false;
