@@ -15,7 +15,7 @@ test('the Directory is ordered, searched, narrowed and highlighted, online and o
   community,
   open,
 }) => {
-  const zoe = await community.join('Zoe', { workingOn: 'Firmware for ferries' });
+  const zoe = await community.join('Zoe', { workingOn: 'Firmware for e-ferries' });
   const emile = await community.join('Émile');
   await community.join('Ángel', { openTo: { text: 'Firmware jobs', audience: 'connections' } });
   await community.grantPremium(await community.join('Bríd', { needNow: 'A firmware engineer' }));
@@ -30,6 +30,10 @@ test('the Directory is ordered, searched, narrowed and highlighted, online and o
   await field(page, SEARCH).fill(' BRID');
   await shows('Premium members', 'Bríd');
   await expect(marked).toHaveText(['Bríd']);
+
+  await field(page, SEARCH).fill('eferr');
+  await shows('Members', 'Zoe');
+  await expect(marked).toHaveText(['e-ferries']);
 
   await field(page, SEARCH).fill('firm');
   await shows('Premium members', 'Bríd', 'Members', 'Zoe');

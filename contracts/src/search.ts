@@ -6,11 +6,18 @@ import { textField } from './text';
 /** Latin, Greek and Cyrillic accents, and the optional vowel marks of Hebrew and Arabic. */
 const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f]/g;
 const UNSPACED = String.raw`\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005\u3041-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7af\u{20000}-\u{3134f}`;
+const FLAG = String.raw`[\u{1f1e6}-\u{1f1ff}]{2}`;
 const WORD = new RegExp(
-  String.raw`([${UNSPACED}]+)|[\p{L}\p{N}](?:(?![${UNSPACED}])[\p{L}\p{N}\p{M}])*|\p{Extended_Pictographic}`,
+  String.raw`([${UNSPACED}]+)|[\p{L}\p{N}](?:(?![${UNSPACED}])[\p{L}\p{N}\p{M}])*|\p{Extended_Pictographic}|${FLAG}`,
   'gu',
 );
-const APOSTROPHES = /['’]/g;
+/** With what keyboards offer in their place, the Hawaiian ʻokina and the Hebrew geresh. */
+const APOSTROPHES = /['’‘`´\u02bb\u02bc\u05f3]/g;
+/** Breaks that one person writes and another leaves out: co-founder, Node.js, 山田 太郎. */
+const SEAMS = new RegExp(
+  String.raw`(\p{L})[-.\u00ad\u200c\u2010\u2011](?=\p{L})|([${UNSPACED}])[ \u3000\u30fb](?=[${UNSPACED}])`,
+  'gu',
+);
 /** Longer words are matched on their beginning alone. */
 const TERM_LENGTH = 40;
 
@@ -36,7 +43,8 @@ function terms(text: string): string[] {
 /** The terms under which a text can be found. O'Brien is found by "brien" and by "obrien". */
 export function indexTerms(text: string): string[] {
   const joined = text.replace(APOSTROPHES, '');
-  return [...new Set(joined === text ? terms(text) : [...terms(text), ...terms(joined)])];
+  const spellings = new Set([text, joined, joined.replace(SEAMS, '$1$2')]);
+  return [...new Set([...spellings].flatMap(terms))];
 }
 
 /** The terms of a search. A text matches when each of them begins one of its index terms. */

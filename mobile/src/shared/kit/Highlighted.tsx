@@ -2,9 +2,10 @@ import { indexTerms } from '@intro-network/contracts/search';
 
 import { Span, Words, type WordsProps } from './Words';
 
-/** Words, and single characters in scripts that are written without spaces. */
-const PIECES =
-  /([\u3005-\u30ff\u3400-\u9fff\uac00-\ud7af]|(?:(?![\u3005-\u30ff\u3400-\u9fff\uac00-\ud7af])[\p{L}\p{N}\p{M}'’])+)/u;
+const UNSPACED = String.raw`[\u3005-\u30ff\u3400-\u9fff\uac00-\ud7af]`;
+const LETTERS = String.raw`(?:(?!${UNSPACED})[\p{L}\p{N}\p{M}])+`;
+/** Words, "co-founder" being one, and single characters in scripts that are written without spaces. */
+const PIECES = new RegExp(`(${UNSPACED}|${LETTERS}(?:['’.-]${LETTERS})*)`, 'u');
 
 interface Props extends Omit<WordsProps, 'children'> {
   text: string;
