@@ -91,6 +91,28 @@ test('a member edits their profile, and signing out warns of an unsent edit, the
   ]);
 });
 
+test('an unsent edit outlasts an ended sign-in, and another account is warned of it', async ({
+  community,
+  open,
+}) => {
+  const [ana, bo] = [await community.join('Ana'), await community.join('Bo')];
+  const page = await open(ana, { path: '/profile' });
+  await button(page, 'Edit profile').click();
+  await field(page, 'Name').fill('Ana Unsent');
+  await page.context().setOffline(true);
+  await button(page, 'Save', { exact: true }).click();
+  await expect(heading(page, 'Ana Unsent')).toBeVisible();
+  await ana.delete('/sessions/current');
+  await page.context().setOffline(false);
+  await expect(text(page, 'You were signed out')).toBeVisible();
+
+  await enter(page, bo.email, PASSWORD);
+  await expect(text(page, 'has 1 unsent change')).toBeVisible();
+  await agree(page, 'Cancel');
+  await enter(page, ana.email, PASSWORD);
+  await expect.poll(async () => (await bo.get(`/members/${ana.id}`)).name).toBe('Ana Unsent');
+});
+
 const withMail = test.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   async mailbox({}, use) {

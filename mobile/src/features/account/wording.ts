@@ -62,4 +62,8 @@ export const WORDS = {
       ? '1 change has not been sent. Signing out now will lose it.'
       : `${count} changes have not been sent. Signing out now will lose them.`,
   signOutAnyway: 'Sign out anyway',
+  switchTitle: 'Switch account?',
+  othersUnsent: (count: number) =>
+    `The account used here before has ${count === 1 ? '1 unsent change' : `${count} unsent changes`}. To lose nothing, sign in to that account first.`,
+  switchAnyway: 'Switch anyway',
 };

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { callApi } from '@core/api/http';
 import { leaveScreen, type ScreenProps } from '@core/routes';
-import { beginSession } from '@core/session/signingIn';
 import { FormPassword, FormProblem } from '@shared/forms/FormParts';
 import { useKeptForm } from '@shared/forms/useKeptForm';
 import { Button } from '@shared/kit/Button';
@@ -13,17 +12,19 @@ import { Screen } from '@shared/kit/Screen';
 import { showDone } from '@shared/kit/toasts';
 
 import { NEW_PASSWORD_FIELD } from '../components/fields';
+import { useAdmission } from '../hooks/useAdmission';
 import { WORDS } from '../wording';
 
 export function NewPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
   const navigation = useNavigation();
   const token = route.params?.token ?? '';
+  const admit = useAdmission();
   const form = useKeptForm({ schema: passwordChoice, initial: { password: '' } });
   const reset = form.submit(async ({ password }) => {
     const body = { token, password };
     const admission = await callApi(accountSettingsApi.resetPassword, { body });
     leaveScreen();
-    beginSession(admission);
+    await admit(admission);
     showDone(WORDS.resetDone);
   });
 

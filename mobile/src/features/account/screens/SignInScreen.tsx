@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import { callApi } from '@core/api/http';
 import type { ScreenProps } from '@core/routes';
 import { useSession } from '@core/session/session';
-import { beginSession } from '@core/session/signingIn';
 import { FormPassword, FormProblem, FormText } from '@shared/forms/FormParts';
 import { useKeptForm } from '@shared/forms/useKeptForm';
 import { Button } from '@shared/kit/Button';
@@ -17,6 +16,7 @@ import { FootLinks } from '../components/FootLinks';
 import { HowItWorks } from '../components/HowItWorks';
 import { InvitationNotice } from '../components/InvitationNotice';
 import { Masthead } from '../components/Masthead';
+import { useAdmission } from '../hooks/useAdmission';
 import { useInvitation } from '../hooks/useInvitation';
 import { WORDS } from '../wording';
 
@@ -25,9 +25,10 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
   const invitation = useInvitation(route.params?.code);
   const { code } = invitation;
   const tokenEnded = useSession(({ memberId }) => memberId !== null);
+  const admit = useAdmission();
   const form = useKeptForm({ schema: signInDetails, initial: { email: '', password: '' } });
   const signIn = form.submit(details =>
-    callApi(accountsApi.signIn, { body: { ...details, inviteCode: code } }).then(beginSession),
+    callApi(accountsApi.signIn, { body: { ...details, inviteCode: code } }).then(admit),
   );
 
   return (

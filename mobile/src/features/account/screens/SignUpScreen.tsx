@@ -3,7 +3,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { callApi } from '@core/api/http';
 import type { ScreenProps } from '@core/routes';
-import { beginSession } from '@core/session/signingIn';
 import { FormPassword, FormProblem, FormText } from '@shared/forms/FormParts';
 import { useKeptForm } from '@shared/forms/useKeptForm';
 import { Button } from '@shared/kit/Button';
@@ -15,6 +14,7 @@ import { EMAIL_FIELD, NEW_PASSWORD_FIELD } from '../components/fields';
 import { FootLinks } from '../components/FootLinks';
 import { HowItWorks } from '../components/HowItWorks';
 import { InvitationNotice } from '../components/InvitationNotice';
+import { useAdmission } from '../hooks/useAdmission';
 import { useInvitation } from '../hooks/useInvitation';
 import { WORDS } from '../wording';
 
@@ -22,9 +22,10 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>) {
   const navigation = useNavigation();
   const invitation = useInvitation(route.params?.code);
   const { code } = invitation;
+  const admit = useAdmission();
   const form = useKeptForm({ schema: signUpDetails, initial: { email: '', password: '' } });
   const signUp = form.submit(details =>
-    callApi(accountsApi.signUp, { body: { ...details, inviteCode: code } }).then(beginSession),
+    callApi(accountsApi.signUp, { body: { ...details, inviteCode: code } }).then(admit),
   );
 
   return (
