@@ -10,6 +10,17 @@
   background: var(--ground);
 }
 
+@media (width < 48rem) {
+  .masthead nav {
+    order: 1;
+    width: 100%;
+  }
+
+  .masthead .row .quiet {
+    display: none;
+  }
+}
+
 main {
   max-width: 56rem;
   margin: auto;

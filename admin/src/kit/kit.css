@@ -71,6 +71,11 @@ dialog::backdrop {
   outline-offset: 2px;
 }
 
+/* A field's ring takes its border's place, clear of the label and the hint. */
+:is(input:not([type='checkbox']), select, textarea):focus-visible {
+  outline-offset: -2px;
+}
+
 [aria-busy='true'] {
   cursor: progress;
 }
