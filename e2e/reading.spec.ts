@@ -49,3 +49,16 @@ test('the browser’s font size combines with the app’s, up to 357%, and title
   await expect(sample).toHaveCSS('font-size', '68px');
   expect(await styleOf(page.getByRole('heading', { level: 1 }), 'fontSize')).toBe('60px');
 });
+
+test('at 200% on a small phone, a title keeps its words whole', async ({ open }) => {
+  const viewport = { width: 320, height: 640 };
+  const page = await open(null, { path: '/forgot-password', reading: { size: 2 }, viewport });
+  const linesOfLastWord = page.getByRole('heading', { level: 1 }).evaluate(async title => {
+    await document.fonts.ready;
+    const word = document.createRange();
+    word.selectNodeContents(title);
+    word.setStart(title.firstChild, title.textContent.lastIndexOf(' ') + 1);
+    return word.getClientRects().length;
+  });
+  expect(await linesOfLastWord).toBe(1);
+});

@@ -86,3 +86,14 @@ export function buildTheme(choices: ReadingChoices, system: SystemReading) {
 }
 
 export type Theme = ReturnType<typeof buildTheme>;
+
+/** The width of a bold letter, as a part of the font size, in a word of wide ones. */
+const LETTER_WIDTH = 0.6;
+
+/** A title's size and leading: smaller where a word would break, but never below the body's. */
+export function fitTitle(title: string, room: number, { type }: Theme) {
+  const longest = Math.max(...title.split(/[^!-~À-ž’]/).map(word => word.length));
+  const fitting = Math.max(Math.floor(room / (longest * LETTER_WIDTH)), type.body.fontSize);
+  const fontSize = Math.min(fitting, type.title.fontSize);
+  return { fontSize, lineHeight: Math.ceil(fontSize * TYPE.title.leading) };
+}

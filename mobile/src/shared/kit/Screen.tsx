@@ -14,7 +14,8 @@ import { FormScroll } from '@core/device/keyboard';
 import { leaveScreen } from '@core/routes';
 import { useOnScreen } from '@core/useOnScreen';
 import { useLook } from '@theme/look';
-import { MIN_SIZE } from '@theme/tokens';
+import { fitTitle } from '@theme/theme';
+import { MIN_SIZE, SPACE } from '@theme/tokens';
 
 import { COMMON } from '../wording';
 import { Button } from './Button';
@@ -84,10 +85,13 @@ export interface TitleProps {
 /** It scrolls with the content, so that large text leaves room to read. */
 export function ScreenTitle({ title, lead, actions }: TitleProps) {
   const styles = useStyles();
+  const look = useLook();
   return (
     <Stack gap="xs">
       <Row spread style={styles.title}>
-        <Words variant="title" style={styles.titleWords}>
+        <Words
+          variant="title"
+          style={[styles.titleWords, fitTitle(title, look.width - 2 * SPACE.lg, look)]}>
           {title}
         </Words>
         {actions && <Row gap="none">{actions}</Row>}

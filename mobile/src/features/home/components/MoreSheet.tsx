@@ -37,6 +37,7 @@ export function MoreSheet({ entry, onMute, onClose }: Props) {
           onPress={closingWith(() => navigation.navigate('NoteEditor', { memberId }))}
         />
         <LinkRow
+          inPlace
           icon="volume-mute-outline"
           label={WORDS.mute}
           detail={WORDS.muteDetail}
