@@ -38,6 +38,8 @@ describe('errors', () => {
       body: '{"email":',
     });
     expect([broken.status, (await broken.json()).code]).toEqual([400, 'invalid']);
+    const untyped = await fetch(`${community.origin}/api/sessions`, { method: 'POST', body: '{}' });
+    expect((await untyped.json()).message).toContain('Content-Type: application/json');
     expect((await community.nobody.send('GET', '/me')).body.code).toBe('signed_out');
     expect((await member.send('GET', '/nowhere')).body.code).toBe('not_found');
     expect((await member.send('PATCH', '/me', { name: 'a'.repeat(600_000) })).status).toBe(413);

@@ -56,6 +56,7 @@ export async function createApp(
   // Replies are typed by their contracts, and the tests check each one against its schema.
   app.setSerializerCompiler(() => reply => JSON.stringify(reply));
 
+  app.removeContentTypeParser('text/plain');
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>(
     'application/json',

@@ -32,6 +32,9 @@ export function problemFor(fault: unknown, log: Pick<Logger, 'error'>): Refusal 
 
   const { statusCode = 500 } = fault as { statusCode?: number };
   if (statusCode === 413) return new Refusal('too_large', 'That is too large to send.');
+  if (statusCode === 415) {
+    return new Refusal('invalid', 'Send the body as JSON, with Content-Type: application/json.');
+  }
   if (statusCode < 500) {
     return new Refusal('invalid', 'The request could not be read. Check its address and its JSON.');
   }
