@@ -23,16 +23,10 @@ interface Props {
   allowance: RequestAllowance | undefined;
 }
 
-function QuotaNote({ member, allowance }: Props) {
+/** It stands above the form, so that nobody writes a message that they cannot send. */
+function NoneLeft({ member, allowance }: Props) {
   const navigation = useNavigation();
-  if (allowance?.remaining == null) return null;
-  if (!allowance.renewsAt) {
-    return (
-      <Words variant="label" tone="quiet">
-        {COMPOSER.remaining(allowance.remaining)}
-      </Words>
-    );
-  }
+  if (!allowance?.renewsAt) return null;
   return (
     <Notice message={COMPOSER.noneLeft(allowance.renewsAt)}>
       {member.mutuals.length > 0 && (
@@ -73,6 +67,7 @@ export function RequestForm({ member, allowance }: Props) {
 
   return (
     <>
+      <NoneLeft member={member} allowance={allowance} />
       <Card>
         <MemberHeader member={member} />
         <TheirSignals member={member} />
@@ -93,7 +88,11 @@ export function RequestForm({ member, allowance }: Props) {
         />
         <FormProblem form={form} />
         <Button label={COMPOSER.send} disabled={allowance?.remaining === 0} onPress={send} />
-        <QuotaNote member={member} allowance={allowance} />
+        {allowance?.remaining ? (
+          <Words variant="label" tone="quiet">
+            {COMPOSER.remaining(allowance.remaining)}
+          </Words>
+        ) : null}
       </Stack>
     </>
   );
