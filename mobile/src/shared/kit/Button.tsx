@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { useLook } from '@theme/look';
 
 import { useStyles } from './Button.styles';
+import { useQuestion } from './confirm';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { showFailure } from './toasts';
@@ -48,6 +49,8 @@ export function Button({
   const [working, setWorking] = useState(false);
   const pressed = useRef(false);
   const busy = working || state.busy;
+  // While a dialog asks, it is the member who is being waited for.
+  const spinning = useQuestion(({ open }) => busy && !open);
   const tone: Tone = state.disabled ? 'quiet' : TONES[kind];
 
   function press() {
@@ -75,7 +78,7 @@ export function Button({
         grow && styles.grow,
         state.disabled && kind !== 'plain' && styles.disabled,
       ]}>
-      {busy ? (
+      {spinning ? (
         <ActivityIndicator color={colours[tone]} aria-hidden />
       ) : (
         // With very large text, the words need all the width.
