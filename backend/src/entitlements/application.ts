@@ -22,6 +22,6 @@ export async function entitlementOf({ db, now }: Reading, memberId: string) {
   return found?.endsAt ? { ...found, endsAt: found.endsAt } : undefined;
 }
 
-export async function isPremium(reading: Reading, memberId: string): Promise<boolean> {
-  return (await entitlementOf(reading, memberId))?.active ?? false;
+export async function isPremium({ db, now }: Reading, memberId: string): Promise<boolean> {
+  return (await db.$count(members, and(eq(members.id, memberId), entitledAt(now)))) > 0;
 }

@@ -50,13 +50,13 @@ export const tsqueryOf = (sought: string[][]) =>
   sought.map(starts => `(${starts.map(start => `'${start}':*`).join(' | ')})`).join(' & ');
 
 const holds = (tsquery: string) => sql`${members.search} @@ ${tsquery}::tsquery`;
+const matches = (query: string, place?: Place) => holds(tsqueryOf(soughtStarts(query, place)));
 
 /** Looks in the name and headline alone, which have no audience. */
-export const matchesDetails = (query: string) => holds(tsqueryOf(soughtStarts(query, 'details')));
+export const matchesDetails = (query: string) => matches(query, 'details');
 
 /** Looks in Connections-only signals too, so it is for the viewer's own connections. */
-export const matchesAsConnection = (query: string, kind?: SignalKind) =>
-  holds(tsqueryOf(soughtStarts(query, kind)));
+export const matchesAsConnection = (query: string, kind?: SignalKind) => matches(query, kind);
 
 /** The same, for any of these whole terms in any signal. */
 export const holdsSignalTerm = (terms: string[]) =>

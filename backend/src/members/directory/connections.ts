@@ -6,6 +6,7 @@ import { SIGNAL_KINDS } from '@intro-network/contracts/signals';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { packed } from '../../platform/database/packed';
+import { unindexed } from '../../platform/database/unindexed';
 import { byName } from '../../platform/keyset';
 import { toPage } from '../../platform/paging';
 import { members } from '../../platform/tables/members';
@@ -42,7 +43,7 @@ export async function listConnections(
   // community's names, where the second test is a hash that saves a lookup for each stranger.
   const listed = matches
     ? and(sql`${members.id} = any(array${others})`, matches)
-    : and(connected, sql`(${connected}) is true`);
+    : and(connected, unindexed(connected));
 
   // Choosing the page first keeps that walk within the index.
   const page = db

@@ -5,6 +5,7 @@ import { wasEntitledAt } from '../../entitlements/application';
 import { type Db, statement } from '../../platform/database/database';
 import { packed } from '../../platform/database/packed';
 import { LIMIT, parameter } from '../../platform/database/parameter';
+import { unindexed } from '../../platform/database/unindexed';
 import { members } from '../../platform/tables/members';
 import { connectedPair } from '../../relations/conditions';
 import { cardColumns, visibleTo } from '../cards';
@@ -56,9 +57,6 @@ const pageQuery = (name: string, narrow: Narrowing) =>
       .limit(LIMIT)
       .prepare(`directory_${name}`),
   );
-
-/** A condition that is tested row by row, since no index can serve it in this form. */
-const unindexed = (...conditions: (SQL | undefined)[]) => sql`(${and(...conditions)}) is true`;
 
 const withFilter = (name: string, filter?: SQL) => ({
   browse: pageQuery(`browse_${name}`, resume => and(resume, filter)),
