@@ -96,3 +96,5 @@ export const problemOf = (fault: unknown): Problem =>
   fault instanceof CallFailure
     ? fault.problem
     : { code: 'server_fault', message: 'Something went wrong. Try again.' };
+
+export const wasUnreachable = (fault: unknown) => fault instanceof CallFailure && fault.unreachable;

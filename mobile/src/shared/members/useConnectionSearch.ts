@@ -6,7 +6,7 @@ import type { SignalKind } from '@intro-network/contracts/signals';
 import { intersection } from 'es-toolkit';
 import { useMemo } from 'react';
 
-import { problemOf } from '@core/api/http';
+import { wasUnreachable } from '@core/api/http';
 import { usePages } from '@core/api/reads';
 
 import { cardTerms, signalTerms } from './cardTerms';
@@ -34,7 +34,7 @@ export function useConnectionSearch(q: string, shared: SharedSignal | undefined)
     return (member: MemberCard) => (forms ? intersection(signalTerms(member), forms) : []);
   }, [shared]);
 
-  const offline = problemOf(list.error).code === 'unavailable';
+  const offline = wasUnreachable(list.error);
   if (!offline || !saved || saved.items.length < (list.items?.length ?? 0)) {
     return { list, sharedTermsOf, partial: false };
   }

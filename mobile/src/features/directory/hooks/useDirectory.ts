@@ -1,7 +1,7 @@
 import { directoryApi } from '@intro-network/contracts/directory';
 import { useMemo } from 'react';
 
-import { problemOf } from '@core/api/http';
+import { wasUnreachable } from '@core/api/http';
 import { usePages } from '@core/api/reads';
 
 import { type Narrowing, narrowSaved } from '../matching';
@@ -14,7 +14,7 @@ export function useDirectory(narrowing: Narrowing) {
   const list = usePages(directoryApi.list, { query }, { keepPrevious: true, fleeting: narrowed });
   const saved = usePages(directoryApi.list, { query: {} }, { enabled: false }).items;
 
-  const offline = narrowed && !list.items && problemOf(list.error).code === 'unavailable';
+  const offline = narrowed && !list.items && wasUnreachable(list.error);
   const found = useMemo(
     () => (offline && saved ? narrowSaved(saved, narrowing, Date.now()) : undefined),
     [offline, saved, narrowing],

@@ -4,7 +4,7 @@ import { type SignalKind, signalKind } from '@intro-network/contracts/signals';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { problemOf } from '@core/api/http';
+import { wasUnreachable } from '@core/api/http';
 import { useRead } from '@core/api/reads';
 import type { ScreenProps } from '@core/routes';
 import { Button } from '@shared/kit/Button';
@@ -28,7 +28,7 @@ interface Props {
 function WithFirstPerson({ id, picked, ...steps }: Props) {
   const profile = useRead(directoryApi.profile, { params: { id } });
   const saved = useSavedConnections()?.items.find(member => member.id === id);
-  const offline = problemOf(profile.error).code === 'unavailable';
+  const offline = wasUnreachable(profile.error);
   const first = profile.data ?? picked ?? (offline ? saved : undefined);
 
   if (first?.connected) {
