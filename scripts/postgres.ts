@@ -6,12 +6,12 @@ import { delimiter, join } from 'node:path';
 import getPort from 'get-port';
 import which from 'which';
 
-/** Debian keeps the server's programs off PATH. */
+/** Debian keeps the server's programs off PATH. A version that is on it comes first. */
 const DEBIAN = '/usr/lib/postgresql';
 
 function find(program: string): string {
   const versions = existsSync(DEBIAN) ? readdirSync(DEBIAN).sort().reverse() : [];
-  const path = [...versions.map(version => join(DEBIAN, version, 'bin')), process.env.PATH].join(
+  const path = [process.env.PATH, ...versions.map(version => join(DEBIAN, version, 'bin'))].join(
     delimiter,
   );
   const found = which.sync(program, { path, nothrow: true });
