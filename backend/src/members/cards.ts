@@ -1,6 +1,6 @@
 import type { MemberCard, MemberFace } from '@intro-network/contracts/members';
 import { type SignalSet, visibleSignals } from '@intro-network/contracts/signals';
-import { and, sql } from 'drizzle-orm';
+import { and, type SQL, sql } from 'drizzle-orm';
 
 import { statement } from '../platform/database/database';
 import { packed } from '../platform/database/packed';
@@ -69,17 +69,15 @@ export const toCard = ({ now, viewerId }: ReadingAs, row: CardRow): MemberCard =
 
 const findCards = statement(db => {
   const viewer = parameter('viewerId', 'uuid');
-  return db
-    .select({ card: packed(cardColumns(viewer)) })
-    .from(members)
-    .where(and(sql`${members.id} = any(${parameter('ids', 'uuid[]')})`, visibleTo(viewer)))
-    .prepare('find_cards');
+  const wanted = and(sql`${members.id} = any(${parameter('ids', 'uuid[]')})`, visibleTo(viewer));
+  const query = (row: SQL) => db.select({ row }).from(members).where(wanted);
+  return packed(db, cardColumns(viewer), query, 'find_cards');
 });
 
 /** The cards of these members, in one query. Those hidden from the viewer are left out. */
 export async function loadCards(reading: ReadingAs, ids: string[]) {
-  const rows = await findCards(reading.db).execute({ viewerId: reading.viewerId, ids });
-  return new Map(rows.map(({ card }) => [card.id, toCard(reading, card)]));
+  const rows = await findCards(reading.db)({ viewerId: reading.viewerId, ids });
+  return new Map(rows.map(row => [row.id, toCard(reading, row)]));
 }
 
 /** One member's card. An unknown, unlisted or blocked member gets the same 404. */

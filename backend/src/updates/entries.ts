@@ -1,6 +1,6 @@
 import type { FeedEntry } from '@intro-network/contracts/feed';
 import { SIGNAL_KINDS, type SignalKind } from '@intro-network/contracts/signals';
-import { and, asc, desc, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import { CONNECTION_COLUMNS, signalsFor, toHeading, visibleTo } from '../members/cards';
@@ -18,7 +18,7 @@ import { notMutedBy } from './mutes';
  * the page is full. The cost follows the number of connections, and not the page's depth, the age of
  * the entries or the size of the community.
  */
-function entriesQuery(db: Db, direction: typeof asc) {
+function entriesQuery(db: Db, direction: typeof asc, row: SQL) {
   const viewer = parameter('viewerId', 'uuid');
   const authors = db
     .select({ id: connections.otherId })
@@ -42,16 +42,14 @@ function entriesQuery(db: Db, direction: typeof asc) {
     .orderBy(direction(position))
     .as('candidates');
 
-  const { seq, kinds, at } = feedEntries;
-  const row = packed({ seq, kinds, at, ...CONNECTION_COLUMNS });
   const entry = db
     .select({ row: row.as('row') })
     .from(feedEntries)
     .innerJoin(members, eq(members.id, feedEntries.authorId))
     .where(
       and(
-        eq(seq, candidates.position),
-        sql`${kinds} && ${parameter('kinds', 'text[]')}`,
+        eq(feedEntries.seq, candidates.position),
+        sql`${feedEntries.kinds} && ${parameter('kinds', 'text[]')}`,
         visibleTo(viewer),
       ),
     )
@@ -66,10 +64,18 @@ function entriesQuery(db: Db, direction: typeof asc) {
     .limit(LIMIT);
 }
 
-const FIND = {
-  older: statement(db => entriesQuery(db, desc).prepare('feed_older')),
-  newer: statement(db => entriesQuery(db, asc).prepare('feed_newer')),
+const ENTRY_COLUMNS = {
+  seq: feedEntries.seq,
+  kinds: feedEntries.kinds,
+  // Reading and writing a page's times in JavaScript took a fourteenth of the request.
+  at: sql<string>`to_char(${feedEntries.at} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
+  ...CONNECTION_COLUMNS,
 };
+
+const finder = (name: string, direction: typeof asc) =>
+  statement(db => packed(db, ENTRY_COLUMNS, row => entriesQuery(db, direction, row), name));
+
+const FIND = { older: finder('feed_older', desc), newer: finder('feed_newer', asc) };
 
 export interface Stretch {
   /** Which way to read from `start`, which is itself left out. */
@@ -87,17 +93,17 @@ export async function findEntries(
   reading: ReadingAs,
   { towards, start, kind, limit }: Stretch,
 ): Promise<FeedEntry[]> {
-  const rows = await FIND[towards](reading.db).execute({
+  const rows = await FIND[towards](reading.db)({
     viewerId: reading.viewerId,
     above: towards === 'newer' ? start : 0,
     below: towards === 'older' ? start : TOP,
     kinds: kind ? [kind] : SIGNAL_KINDS,
     limit,
   });
-  return rows.map(({ row }) => ({
+  return rows.map(row => ({
     id: String(row.seq),
     position: row.seq,
-    at: row.at.toISOString(),
+    at: row.at,
     author: toHeading(reading.now, row),
     signals: pick(signalsFor(reading.viewerId, row), kind ? [kind] : row.kinds),
   }));

@@ -52,15 +52,12 @@ export async function listConnections(
     .where(and(visibleTo(viewerId), listed, resume))
     .orderBy(...orderBy)
     .limit(limit + 1);
-  const rows = await db
-    .select({ card: packed(CONNECTION_COLUMNS) })
-    .from(members)
-    .where(sql`${members.id} = any(array${page})`)
-    .orderBy(...orderBy);
-  return toPage(
-    rows.map(({ card }) => card),
-    limit,
-    keyOf,
-    card => toCard(reading, card),
+  const find = packed(db, CONNECTION_COLUMNS, row =>
+    db
+      .select({ row })
+      .from(members)
+      .where(sql`${members.id} = any(array${page})`)
+      .orderBy(...orderBy),
   );
+  return toPage(await find(), limit, keyOf, row => toCard(reading, row));
 }

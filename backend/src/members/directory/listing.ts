@@ -3,7 +3,6 @@ import {
   DIRECTORY_SECTIONS,
   type DirectoryEntry,
   type DirectorySearch,
-  type DirectorySection,
   directorySection,
 } from '@intro-network/contracts/directory';
 import { storableString } from '@intro-network/contracts/text';
@@ -24,8 +23,6 @@ const directoryKey = z.object({
 });
 const BEGINNING = { section: DIRECTORY_SECTIONS[0], name: '', id: NIL, asOf: Infinity };
 
-const sectionOf = ({ rank }: { rank: number }) => DIRECTORY_SECTIONS[rank] as DirectorySection;
-
 /**
  * The cursor keeps the time of the first page, and the sections are those of that time. So a member
  * whose Premium begins or ends between two pages is neither skipped nor repeated.
@@ -42,7 +39,7 @@ export async function listDirectory(
   const { browse, walk, lookUp } = DIRECTORY_QUERIES[available ? 'available' : 'everyone'];
   const find = q ? (isWidespread(sample, sought) ? walk : lookUp) : browse;
 
-  const rows = await find(db).execute({
+  const rows = await find(db)({
     viewerId,
     words: tsqueryOf(sought),
     now: now.toISOString(),
@@ -53,9 +50,9 @@ export async function listDirectory(
     limit: limit + 1,
   });
   return toPage(
-    rows.map(({ entry }) => entry),
+    rows,
     limit,
-    row => ({ name: row.name, id: row.id, section: sectionOf(row), asOf }),
-    row => Object.assign(toCard(reading, row), { section: sectionOf(row) }),
+    row => ({ name: row.name, id: row.id, section: row.section, asOf }),
+    row => Object.assign(toCard(reading, row), { section: row.section }),
   );
 }

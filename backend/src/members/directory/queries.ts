@@ -22,6 +22,10 @@ const lastId = parameter('lastId', 'uuid');
 
 const premium = wasEntitledAt(parameter('asOf', 'timestamptz'));
 const BELONGS = { premium, standard: sql`(${premium}) is not true` };
+const ENTRY_COLUMNS = {
+  ...cardColumns(viewer),
+  section: sql<DirectorySection>`case when ${premium} then 'premium' else 'standard' end`,
+};
 const available = gt(members.availableUntil, parameter('now', 'timestamptz'));
 
 /** Matches on what the viewer may see of each member. */
@@ -31,7 +35,7 @@ const mayMatch = sql`(${openTerms} @@ ${words}
 /** Joins a query's own conditions to the one that resumes the list. */
 type Narrowing = (resume: SQL) => SQL | undefined;
 
-function sectionQuery(db: Db, section: DirectorySection, narrow: Narrowing) {
+function sectionQuery(db: Db, section: DirectorySection, narrow: Narrowing, row: SQL) {
   const rank = sql<number>`${sql.raw(String(DIRECTORY_SECTIONS.indexOf(section)))}`;
   const resumed = (key: SQL, start: string) =>
     sql`case when ${rank} = ${lastRank} then ${key} else ${sql.raw(`'${start}'`)} end`;
@@ -39,7 +43,7 @@ function sectionQuery(db: Db, section: DirectorySection, narrow: Narrowing) {
     (${resumed(lastName, '')}, ${resumed(lastId, NIL)})`;
 
   return db
-    .select({ entry: packed({ ...cardColumns(viewer), rank }) })
+    .select({ row })
     .from(members)
     .where(and(visibleTo(viewer), gte(rank, lastRank), BELONGS[section], narrow(resume)))
     .orderBy(members.name, members.id)
@@ -51,12 +55,13 @@ function sectionQuery(db: Db, section: DirectorySection, narrow: Narrowing) {
  * even when the first has filled the page.
  */
 const pageQuery = (name: string, narrow: Narrowing) =>
-  statement(db =>
-    sectionQuery(db, 'premium', narrow)
-      .unionAll(sectionQuery(db, 'standard', narrow))
-      .limit(LIMIT)
-      .prepare(`directory_${name}`),
-  );
+  statement(db => {
+    const query = (row: SQL) =>
+      sectionQuery(db, 'premium', narrow, row)
+        .unionAll(sectionQuery(db, 'standard', narrow, row))
+        .limit(LIMIT);
+    return packed(db, ENTRY_COLUMNS, query, `directory_${name}`);
+  });
 
 const withFilter = (name: string, filter?: SQL) => ({
   browse: pageQuery(`browse_${name}`, resume => and(resume, filter)),

@@ -64,14 +64,15 @@ export function createServe({ app, read, transact, isPremium }: Wiring) {
 
     async function answer(request: FastifyRequest) {
       const { bearer } = request;
-      const caller = { address: request.ip, ...bearer };
+      // Node 20 takes several times longer over spreads.
+      const asCaller = (scope: Reading) => Object.assign({ address: request.ip }, scope, bearer);
       const input = { params: request.params, query: request.query, body: request.body };
-      const prepared = await prepare?.({ ...read(), ...caller }, input);
-      if (method === 'GET') return run({ ...read(), ...caller }, input, prepared);
+      const prepared = await prepare?.(asCaller(read()), input);
+      if (method === 'GET') return run(asCaller(read()), input, prepared);
 
       const key = request.headers['idempotency-key'];
       return transact(work => {
-        const scope = { ...work, ...caller };
+        const scope = asCaller(work);
         if (!bearer || endpoint.secret || typeof key !== 'string') {
           return run(scope, input, prepared);
         }
