@@ -79,6 +79,12 @@ const migrated = rows =>
     };
   });
 
+async function signInAmara(community) {
+  const signIn = { email: 'amara@example.com', password: 'introductions' };
+  const { token, member } = await community.nobody.post('/sessions', signIn);
+  return { ...httpCaller(community, token), photoUrl: member.photoUrl };
+}
+
 it.each(readdirSync(RELEASES))('opens %s whole, and carries it through a backup', async release => {
   const [embedded, target] = [{ DATA_DIR: newPath() }, await newStore()];
   await restoreTo(embedded, join(RELEASES, release));
@@ -97,14 +103,31 @@ it.each(readdirSync(RELEASES))('opens %s whole, and carries it through a backup'
 
   const community = await startCommunity(target);
   onTestFinished(() => community.close());
-  const signIn = { email: 'amara@example.com', password: 'introductions' };
-  const { token, member } = await community.nobody.post('/sessions', signIn);
-  const amara = httpCaller(community, token);
+  const amara = await signInAmara(community);
   for (const list of ['/feed', '/notes', '/conversations', '/members?q=amara']) {
     expect((await amara.get(list)).items, list).not.toEqual([]);
   }
-  expect((await amara.get(member.photoUrl.replace('/api', ''))).length).toBeGreaterThan(100);
+  expect((await amara.get(amara.photoUrl.replace('/api', ''))).length).toBeGreaterThan(100);
   await amara.patch('/me/signals', { needNow: { text: 'A word after the restore' } });
+});
+
+it('finds members whose search terms were stored in hiragana or Persian letters', async () => {
+  const store = await newStore();
+  await restoreTo(store, join(RELEASES, '0.1.0-preview.jsonl.gz'));
+  const persian = '\u06a9ر\u06ccم';
+  const terms = `'ゆい:1A い:1A ${persian}:1A'`;
+  await runOn(store, [
+    `update members set headline = 'ゆい ${persian}', search_for_members = ${terms},
+     search_for_connections = ${terms} where name like 'Priya%'`,
+  ]);
+
+  const community = await startCommunity(store);
+  onTestFinished(() => community.close());
+  const amara = await signInAmara(community);
+  for (const q of ['ゆい', 'ユイ', persian, '\u0643ر\u064aم']) {
+    const { items } = await amara.get(`/members?q=${encodeURIComponent(q)}`);
+    expect(items, q).toMatchObject([{ name: expect.stringMatching(/^Priya/) }]);
+  }
 });
 
 it('restores nothing from a damaged file, and overwrites neither data nor a backup', async () => {

@@ -23,9 +23,22 @@ const TERM_LENGTH = 40;
 
 export const searchField = textField('The search', TEXT_LIMITS.search, { oneLine: true });
 
-/** Removes the differences that a search ignores: case, accents and character width. */
+const HIRAGANA = /[\u3041-\u3096]/g;
+const toKatakana = (kana: string) => String.fromCharCode(kana.charCodeAt(0) + 0x60);
+
+/**
+ * Removes the differences that a search ignores: case, accents, character width, the two kana, and
+ * the yeh and kaf of Persian and Arabic keyboards. Stored terms need a migration when it changes.
+ */
 export function foldText(text: string): string {
-  const plain = text.normalize('NFKD').toLowerCase().replace(ACCENTS, '').replace(/ς/g, 'σ');
+  const plain = text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(/ς/g, 'σ')
+    .replace(HIRAGANA, toKatakana)
+    .replace(/[\u06cc\u0649]/g, '\u064a')
+    .replace(/\u06a9/g, '\u0643');
   return deburr(plain).normalize('NFC');
 }
 

@@ -58,6 +58,10 @@ describe('search', () => {
     ['習', '機械学習'],
     ['민준', '김민준'],
     ['lora', 'ＬｏＲａの技術者'],
+    ['せんさー', '土壌センサーの開発'],
+    ['ｽｽﾞｷ', 'すずき さくら'],
+    ['\u0643ر\u064aم', '\u06a9ر\u06ccم'],
+    ['مصطف\u06cc', 'مصطف\u0649'],
     ['eng firm', 'A firmware engineer'],
   ])('finds %s in %s', (query, text) => {
     expect(finds(query, text)).toBe(true);

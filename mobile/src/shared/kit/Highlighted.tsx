@@ -1,4 +1,4 @@
-import { indexTerms } from '@intro-network/contracts/search';
+import { foldText, indexTerms } from '@intro-network/contracts/search';
 
 import { Span, Words, type WordsProps } from './Words';
 
@@ -25,7 +25,7 @@ export function Highlighted({ text, terms, ...props }: Props) {
     const pair = pieces
       .slice(Math.max(Math.min(at, at + step), 0), Math.max(at, at + step) + 1)
       .join('');
-    return pair.length === 2 && terms.includes(pair);
+    return pair.length === 2 && terms.includes(foldText(pair));
   };
   const matches = (piece: string, at: number) =>
     at % 2 === 1 && (begins(piece) || pairsWith(at, 2) || pairsWith(at, -2));
