@@ -5,7 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
 
 import { Layer } from '@core/device/Layer';
-import { SPACE } from '@theme/tokens';
+import { MIN_SIZE, SPACE } from '@theme/tokens';
 
 import { COMMON } from '../wording';
 import { Button } from './Button';
@@ -70,6 +70,9 @@ const TOASTS: ToastConfig = {
   refusal: ({ text1, isVisible }) => <ToastBody message={isVisible ? text1 : undefined} refusal />,
 };
 
+/** A toast leaves Back in sight, and in reach. */
+const BELOW_HEADER = MIN_SIZE.header + SPACE.sm;
+
 const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /**
@@ -92,7 +95,7 @@ export function Overlays({ inSheet }: { inSheet?: boolean }) {
   return (
     <>
       <Dialog nested={inSheet} />
-      <Toast config={TOASTS} type="done" topOffset={top + SPACE.sm} swipeable={false} />
+      <Toast config={TOASTS} type="done" topOffset={top + BELOW_HEADER} swipeable={false} />
     </>
   );
 }
