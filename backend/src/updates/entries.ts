@@ -1,7 +1,6 @@
 import type { FeedEntry } from '@intro-network/contracts/feed';
-import { SIGNAL_KINDS, type SignalKind } from '@intro-network/contracts/signals';
+import { SIGNAL_KINDS, type SignalKind, type SignalSet } from '@intro-network/contracts/signals';
 import { and, asc, desc, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
 
 import { CONNECTION_COLUMNS, signalsFor, toHeading, visibleTo } from '../members/cards';
 import { type Db, statement } from '../platform/database/database';
@@ -12,6 +11,8 @@ import { connections } from '../platform/tables/relations';
 import { feedEntries } from '../platform/tables/updates';
 import type { ReadingAs } from '../platform/work';
 import { notMutedBy } from './mutes';
+
+const wantedKinds = parameter('kinds', 'text[]');
 
 /**
  * Sorts the positions of the viewer's connections from the index alone, then reads rows only until
@@ -49,7 +50,7 @@ function entriesQuery(db: Db, direction: typeof asc, row: SQL) {
     .where(
       and(
         eq(feedEntries.seq, candidates.position),
-        sql`${feedEntries.kinds} && ${parameter('kinds', 'text[]')}`,
+        sql`${feedEntries.kinds} && ${wantedKinds}`,
         visibleTo(viewer),
       ),
     )
@@ -64,12 +65,19 @@ function entriesQuery(db: Db, direction: typeof asc, row: SQL) {
     .limit(LIMIT);
 }
 
+/** A key and its value: the author's signal, or null unless both the entry and the reader name it. */
+function signalIfNamed(kind: SignalKind) {
+  const key = sql.raw(`'${kind}'`);
+  const named = sql`${key} = any(${feedEntries.kinds}) and ${key} = any(${wantedKinds})`;
+  return sql`${key}, case when ${named} then ${members.signals} -> ${key} end`;
+}
+
 const ENTRY_COLUMNS = {
   seq: feedEntries.seq,
-  kinds: feedEntries.kinds,
   // Reading and writing a page's times in JavaScript took a fourteenth of the request.
   at: sql<string>`to_char(${feedEntries.at} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
   ...CONNECTION_COLUMNS,
+  signals: sql<SignalSet>`json_build_object(${sql.join(SIGNAL_KINDS.map(signalIfNamed), sql`, `)})`,
 };
 
 const finder = (name: string, direction: typeof asc) =>
@@ -105,6 +113,6 @@ export async function findEntries(
     position: row.seq,
     at: row.at,
     author: toHeading(reading.now, row),
-    signals: pick(signalsFor(reading.viewerId, row), kind ? [kind] : row.kinds),
+    signals: signalsFor(reading.viewerId, row),
   }));
 }
