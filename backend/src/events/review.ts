@@ -4,7 +4,6 @@ import { and, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
 import { toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { events, rsvps } from '../platform/tables/events';
-import { members } from '../platform/tables/members';
 import type { Reading } from '../platform/work';
 import { byEventTime } from './order';
 import { toSubmission } from './submissions';
@@ -14,19 +13,22 @@ const going = eq(rsvps.eventId, events.id);
 const hosts = sql<CuratedEvent['hosts']>`(
   select coalesce(json_agg(json_build_object('id', host.id, 'name', host.name) order by host.name), '[]')
   from event_hosts hosting join members host on host.id = hosting.member_id
-  where hosting.event_id = ${events.id})`;
+  where hosting.event_id = events.id)`;
+
+/** A join would look up the submitter of every event before choosing the page. */
+const submittedBy = sql<CuratedEvent['submittedBy']>`(
+  select json_build_object('id', id, 'name', name) from members where id = events.submitted_by_id)`;
 
 const selectEvents = ({ db }: Reading) =>
   db
     .select({
       event: events,
-      submittedBy: { id: members.id, name: members.name },
+      submittedBy,
       hosts,
       going: db.$count(rsvps, going),
       checkedIn: db.$count(rsvps, and(going, isNotNull(rsvps.checkedInAt))),
     })
-    .from(events)
-    .leftJoin(members, eq(members.id, events.submittedById));
+    .from(events);
 
 type Row = Awaited<ReturnType<typeof selectEvents>>[number];
 
