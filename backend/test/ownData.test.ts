@@ -225,5 +225,7 @@ describe('the rules page', () => {
       { heading: 'Profile views', paragraphs: [expect.stringMatching(VIEWS)] },
     ]);
     expect(() => loadRules(join(folder, 'missing.md'))).toThrow('RULES_FILE: cannot be read');
+    writeFileSync(file, 'Café rules', 'latin1');
+    expect(() => loadRules(file)).toThrow('RULES_FILE: cannot be read as UTF-8');
   });
 });

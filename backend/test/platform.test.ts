@@ -49,6 +49,40 @@ describe('errors', () => {
   });
 });
 
+describe('a body', () => {
+  it.each([
+    ['/me/signals', { openTo: { text: 'Selling up', audiance: 'connections' } }, 'openTo.audience'],
+    ['/me/signals', { need_now: { text: 'A buyer' } }, 'needNow'],
+    ['/me', { name: 'Anna', Headline: 'Baker' }, 'headline'],
+  ])('sent to %s as %j is refused whole, and names %s', async (path, body, field) => {
+    const before = await member.get('/me');
+    expect(await member.send('PATCH', path, body)).toMatchObject({
+      status: 400,
+      body: { fields: { [field]: expect.stringContaining('misspelt') } },
+    });
+    expect(await member.get('/me')).toEqual(before);
+  });
+
+  it('may be a record as it was read', async () => {
+    const me = await member.get('/me');
+    expect(await member.patch('/me', me)).toEqual(me);
+    expect(await member.patch('/me/signals', me.signals)).toEqual(me);
+  });
+
+  it('is refused, and not garbled, when it is not UTF-8', async () => {
+    const refused = await fetch(`${community.origin}/api/me`, {
+      method: 'PATCH',
+      headers: { authorization: `Bearer ${member.token}`, 'content-type': 'application/json' },
+      body: Buffer.from('{"name":"Zoë"}', 'latin1'),
+    });
+    expect([refused.status, (await refused.json()).message]).toEqual([
+      400,
+      'Send the body as UTF-8.',
+    ]);
+    expect((await member.get('/me')).name).toBe('Ana');
+  });
+});
+
 it('takes an empty query parameter as one left out', async () => {
   expect(await member.get('/feed?kind=&cursor=&limit=')).toEqual(await member.get('/feed'));
   expect(await member.get('/members?q=&available=')).toEqual(await member.get('/members'));

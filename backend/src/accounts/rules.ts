@@ -36,9 +36,9 @@ function parseRules(text: string): RulesSection[] {
 function readRulesFile(path: string): string {
   let text;
   try {
-    text = readFileSync(path, 'utf8');
+    text = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path));
   } catch (fault) {
-    throw new SetupError(`RULES_FILE: cannot be read. ${(fault as Error).message}`);
+    throw new SetupError(`RULES_FILE: cannot be read as UTF-8 text. ${(fault as Error).message}`);
   }
   if (!cleanText(text)) throw new SetupError(`RULES_FILE: ${path} is empty.`);
   return text;

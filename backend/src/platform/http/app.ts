@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -12,11 +14,14 @@ import helmet from 'helmet';
 import type { Redis } from 'ioredis';
 
 import packageInfo from '../../../../package.json' with { type: 'json' };
+import { MINUTE } from '../clock';
 import { Refusal } from '../refusal';
 import { dropLingeringOnClose } from './lingering';
 import { problemFor } from './problems';
 
 const BODY_BYTES = 512 * 1024;
+/** Fastify would wait for ever for a request that stops halfway. */
+const UPLOAD_MS = 5 * MINUTE;
 
 /** A venue's 500 people share one address, so signed-in callers are counted one by one. */
 const PER_MINUTE = { read: 30_000, write: 1200 };
@@ -45,6 +50,7 @@ export async function createApp(
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: log.level !== 'debug' }),
     bodyLimit: BODY_BYTES,
+    requestTimeout: UPLOAD_MS,
     trustProxy,
     // Fastify's own answer while closing is not in our error shape.
     return503OnClosing: false,
@@ -58,12 +64,13 @@ export async function createApp(
 
   app.removeContentTypeParser('text/plain');
   const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
+  app.addContentTypeParser<Buffer>(
     'application/json',
-    { parseAs: 'string' },
-    (request, text, done) => {
-      if (text) void parseJson(request, text, done);
-      else done(null);
+    { parseAs: 'buffer' },
+    (request, bytes, done) => {
+      if (bytes.length === 0) done(null);
+      else if (isUtf8(bytes)) void parseJson(request, bytes.toString(), done);
+      else done(new Refusal('invalid', 'Send the body as UTF-8.'));
     },
   );
 

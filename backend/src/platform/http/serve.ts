@@ -2,12 +2,14 @@ import type { Endpoint, ParsedInput, ReplyOf } from '@intro-network/contracts/en
 import { problem } from '@intro-network/contracts/errors';
 import { pickBy } from 'es-toolkit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import * as z from 'zod';
 
 import { type Bearer, identify } from '../bearer';
 import { writeOnce } from '../idempotency';
 import { notFound } from '../refusal';
 import type { Reading, Transactor, Work } from '../work';
 import { type PremiumCheck, requireAccess } from './access';
+import { refuseMisspelt } from './misspelling';
 import { requireShallow } from './nesting';
 
 declare module 'fastify' {
@@ -60,6 +62,7 @@ export function createServe({ app, read, transact, isPremium }: Wiring) {
     const { method, path, access, params, query, body } = endpoint;
     const { prepare, run, replay } = steps;
     const status = endpoint.creates ? 201 : 200;
+    const bodyShape = body && z.toJSONSchema(body, { io: 'input' });
     endpoints.push(endpoint);
 
     async function answer(request: FastifyRequest) {
@@ -111,7 +114,7 @@ export function createServe({ app, read, transact, isPremium }: Wiring) {
         requireShallow(request.body);
         if (query)
           request.query = pickBy(request.query as Record<string, unknown>, value => value !== '');
-        if (body) request.body ??= {};
+        if (bodyShape) refuseMisspelt((request.body ??= {}), bodyShape);
         next();
       },
       async handler(request, reply) {
