@@ -6,7 +6,7 @@ export const homeList = page => page.getByTestId('home-list');
 export const entryBy = (page, name) =>
   page.getByRole('article', { name: new RegExp(`^${name}\\.`) });
 
-export const scrollBy = (page, distance) =>
+const scrollBy = (page, distance) =>
   homeList(page).evaluate((list, top) => {
     list.dispatchEvent(new WheelEvent('wheel', { bubbles: true, deltaY: top }));
     list.scrollBy({ top });
