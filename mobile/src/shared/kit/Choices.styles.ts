@@ -13,4 +13,5 @@ export const useStyles = themedStyles(({ colours }) => ({
     paddingVertical: SPACE.sm,
   },
   chosen: { backgroundColor: colours.tint, borderColor: colours.action },
+  disabled: { backgroundColor: colours.sunken, borderColor: colours.divider },
 }));

@@ -21,8 +21,9 @@ export function Chip({ label, chosen, role = 'checkbox', ...props }: ChipProps) 
       role={role}
       aria-checked={chosen}
       {...props}
-      style={[styles.chip, chosen && styles.chosen]}>
+      style={[styles.chip, chosen && styles.chosen, props.disabled && styles.disabled]}>
       {chosen && <Icon name="checkmark" tone="action" size={16} maxScale={2} />}
+      {props.disabled && <Icon name="ban-outline" tone="quiet" size={16} maxScale={2} />}
       <Words variant="label" tone={chosen ? 'action' : 'quiet'} strong={chosen}>
         {label}
       </Words>
