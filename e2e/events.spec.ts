@@ -65,6 +65,7 @@ test('the door opens by the venue’s clock, and gives no tick without the serve
   const door = await open(host, { path: `${event.path}/door`, timezoneId: 'America/New_York' });
   await door.clock.setFixedTime(Date.now());
   await expect(text(door, 'The scanner needs the camera')).toBeVisible();
+  await expect(text(door, 'Point the camera')).toHaveCount(0);
   const camera = await fitCamera(door);
   await button(door, 'Try again').click();
   await camera.holdUp(pass);

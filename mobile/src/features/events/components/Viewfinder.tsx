@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { type BarcodeSettings, CameraView } from 'expo-camera';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { loadQrDecoder, openCameraSettings } from '@core/device/camera';
 import { useOnScreen } from '@core/useOnScreen';
 import { Button } from '@shared/kit/Button';
+import { Stack } from '@shared/kit/Layout';
 import { Notice } from '@shared/kit/Notice';
 import { Spinner } from '@shared/kit/States';
 import { COMMON } from '@shared/wording';
@@ -24,8 +25,14 @@ function Trouble({ message, retry }: { message: string; retry: () => unknown }) 
   );
 }
 
+interface Props {
+  onCode: (code: string) => void;
+  /** Stands above the picture, and goes when there can be none. */
+  caption: ReactNode;
+}
+
 /** The camera, reporting each QR code it sees, or what stands in its way. */
-export function Viewfinder({ onCode }: { onCode: (code: string) => void }) {
+export function Viewfinder({ onCode, caption }: Props) {
   const styles = useStyles();
   const onScreen = useOnScreen();
   const { granted, ask } = useCameraAccess();
@@ -50,17 +57,20 @@ export function Viewfinder({ onCode }: { onCode: (code: string) => void }) {
   if (broken) return <Trouble message={DOOR.noCamera} retry={() => setBroken(false)} />;
 
   return (
-    <View role="img" aria-label={DOOR.viewfinder} accessible style={styles.frame}>
-      {granted && decoder.data && onScreen ? (
-        <CameraView
-          style={styles.camera}
-          barcodeScannerSettings={QR_ONLY}
-          onBarcodeScanned={({ data }) => onCode(data)}
-          onMountError={() => setBroken(true)}
-        />
-      ) : (
-        <Spinner />
-      )}
-    </View>
+    <>
+      <Stack role="status">{caption}</Stack>
+      <View role="img" aria-label={DOOR.viewfinder} accessible style={styles.frame}>
+        {granted && decoder.data && onScreen ? (
+          <CameraView
+            style={styles.camera}
+            barcodeScannerSettings={QR_ONLY}
+            onBarcodeScanned={({ data }) => onCode(data)}
+            onMountError={() => setBroken(true)}
+          />
+        ) : (
+          <Spinner />
+        )}
+      </View>
+    </>
   );
 }

@@ -17,10 +17,7 @@ function Scanner({ id }: { id: string }) {
   const { verdict, see, clear } = useDoor(id);
   return (
     <Stack>
-      <Stack role="status">
-        <DoorVerdict eventId={id} verdict={verdict} />
-      </Stack>
-      <Viewfinder onCode={see} />
+      <Viewfinder onCode={see} caption={<DoorVerdict eventId={id} verdict={verdict} />} />
       <Button
         kind="secondary"
         icon="search"
