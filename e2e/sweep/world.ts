@@ -11,7 +11,7 @@ const SAMPLES = {
 };
 
 /** Text of exactly `limit` characters. */
-function longest(limit, { script = 'latin', start = '' } = {}) {
+export function longest(limit, { script = 'latin', start = '' } = {}) {
   const characters = Array.from(start + SAMPLES[script].repeat(limit)).slice(0, limit - 1);
   return `${characters.join('')}!`;
 }
