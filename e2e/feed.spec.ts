@@ -208,6 +208,21 @@ test('with 20 entries cached and 100 new, all 120 can be reached, either side of
   expect((await scrollUntil(phone, end(phone))).size).toBe(120);
 });
 
+test('an entry that was on screen for a moment counts as seen', async ({ community, open }) => {
+  const page = await open(await readerOf(community, 20));
+  await expect(tab(page, 'Home, something new')).toBeVisible();
+  await expect(entryBy(page, 'Author 1')).toBeAttached();
+
+  await homeList(page).evaluate(async list => {
+    for (const top of [600, 0]) {
+      const scrolled = new Promise(done => list.addEventListener('scroll', done, { once: true }));
+      list.scrollTop = top;
+      await scrolled;
+    }
+  });
+  await expect(tab(page, 'Home')).toHaveAccessibleName('Home');
+});
+
 test('deep in 5,000 entries, little is drawn or stored, and the place lasts 30 minutes', async ({
   community,
   open,

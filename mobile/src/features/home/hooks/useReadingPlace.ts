@@ -39,6 +39,11 @@ function viewOf(list: HomeList) {
 
 const appIsInFront = () => AppState.currentState !== 'background';
 
+/** A filter hides entries, so what is read under one says nothing of the rest. */
+function countAsSeen(position: number | undefined, filtered: boolean) {
+  if (position && !filtered && appIsInFront()) noteSeen(position);
+}
+
 /** Follows the reader through the list, and puts them back when its rows shift. */
 export function useReadingPlace({ visit, rows, paging, noteReading }: ConnectionUpdates) {
   const { list, held, goTo, settlings, realign, takeOverProps } = usePlaceHolding();
@@ -57,7 +62,7 @@ export function useReadingPlace({ visit, rows, paging, noteReading }: Connection
       );
       place.current = view.place;
       if (!isEqual(view.place, useBookmark.getState().place)) holdPlace(view.place);
-      if (view.reading && !filtered && appIsInFront()) noteSeen(view.reading);
+      countAsSeen(view.reading, filtered);
     }
     return throttle(look, SURVEY_MS, { edges: ['trailing'] });
   }, [following, filtered, rows, list, held]);
@@ -104,6 +109,8 @@ export function useReadingPlace({ visit, rows, paging, noteReading }: Connection
         const view = viewOf(list.current);
         place.current = view.place;
         if (view.reading) noteReading();
+        // An entry can cross the screen between two surveys.
+        countAsSeen(view.reading, filtered);
         survey();
       },
     },
